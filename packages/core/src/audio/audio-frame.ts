@@ -1,0 +1,13 @@
+export const AUDIO_FRAME_INTERVAL_MS = 50;
+export const AUDIO_BAND_COUNT = 8;
+
+/** The analysis of 50 ms of sound. Every magnitude is 0-1, after automatic gain. */
+export type AudioFrame = {
+  level: number;
+  bass: number;
+  mid: number;
+  treble: number;
+  /** `AUDIO_BAND_COUNT` magnitudes, lowest frequency first. */
+  bands: readonly number[];
+  isBeat: boolean;
+};

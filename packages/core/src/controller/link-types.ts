@@ -1,0 +1,70 @@
+import type { AudioFrame } from '../audio/audio-frame';
+import type { Layout } from '../layout/layout';
+import type { Output } from '../output/output';
+
+export type ProtocolName = 'json' | 'ledlink';
+
+export type NearbyController = { id: string; name: string; rssi: number | null };
+
+export type ControllerInfo = {
+  id: string;
+  name: string;
+  protocol: ProtocolName;
+  firmwareVersion: string | null;
+  /** An older LEDLINK build: no arcade effects, no layouts and no test patterns. */
+  isLegacyBuild: boolean;
+  /** The LED count of the layout in the controller's flash, if it reports one. Tests are clipped to it. */
+  storedLedCount: number | null;
+  currentLimitMa: number | null;
+};
+
+export type ConnectionState =
+  /** Disconnected by the user. */
+  | { status: 'idle' }
+  | { status: 'scanning' }
+  /** The user must pick. `controllers` is sorted by signal strength and updates while `isScanning`. */
+  | { status: 'choosing'; controllers: NearbyController[]; isScanning: boolean }
+  | { status: 'connecting'; name: string }
+  | { status: 'reconnecting'; name: string }
+  /** `isResponding` is false from a command's final failure until the next acknowledgement. */
+  | { status: 'connected'; controller: ControllerInfo; isResponding: boolean }
+  | { status: 'notFound' }
+  | { status: 'incompatible'; name: string }
+  | { status: 'btOff' }
+  | { status: 'permissionDenied' }
+  | { status: 'locationOff' }
+  | { status: 'unsupported' };
+
+/** Why a command was not delivered. */
+export type DeliveryFailure = 'noReply' | 'rejected' | 'mtuTooSmall';
+
+export type LayoutFailure =
+  DeliveryFailure | 'disconnected' | 'unsupported' | 'readBackMismatch' | 'invalidReply';
+
+export type SendLayoutResult = { isSent: true } | { isSent: false; failure: LayoutFailure };
+
+export type ImportedLayout = Pick<Layout, 'stripType' | 'colorOrder' | 'totalLeds' | 'zones'>;
+
+export type ImportLayoutResult = { layout: ImportedLayout } | { layout: null; failure: LayoutFailure };
+
+export type ControllerLink = {
+  /** States what the jacket must show. It is sent now, or on the next connect. */
+  setOutput(output: Output): void;
+  sendAudioFrame(frame: AudioFrame): void;
+  /** `onProgress` receives 0-1. Never rejects. */
+  sendLayout(layout: Layout, onProgress: (fraction: number) => void): Promise<SendLayoutResult>;
+  /** Never rejects. */
+  importLayout(): Promise<ImportLayoutResult>;
+  /** Returns dBm, or null if there is no connection or the read fails. */
+  readRssi(): Promise<number | null>;
+  /** Scans again, as at launch. Also ends the `idle` state. */
+  reconnect(): void;
+  /** Enters `idle` and stops automatic reconnection. */
+  disconnect(): void;
+  /** Drops the current controller and enters `choosing`, whatever the number of controllers found. */
+  listControllers(): void;
+  chooseController(id: string): void;
+  /** Skips the remaining backoff delay. Does nothing when connected or `idle`. */
+  handleForeground(): void;
+  dispose(): void;
+};
