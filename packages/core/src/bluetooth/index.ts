@@ -1,1 +1,4 @@
+export * from './backoff';
+export * from './scanner';
+export * from './sig-uuid';
 export * from './transport';
