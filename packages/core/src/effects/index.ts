@@ -1,1 +1,7 @@
+export { EFFECTS, getEffect, getLedlinkEffectNumber, isEffectId } from './catalogue';
 export * from './effect';
+export { describeMotion, getEffectsInCategory, getSectionLetter } from './effect-list';
+export { createEffectRenderer } from './effect-renderer';
+export { createLiveInput, getPulseIntervalMs, type LiveInput } from './live-input';
+export { searchEffects } from './search-effects';
+export { createThumbnailRenderer } from './thumbnail-renderer';

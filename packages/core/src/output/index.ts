@@ -1,1 +1,4 @@
 export * from './output';
+export * from './current-estimate';
+export * from './output-renderer';
+export * from './zone-renderer';

@@ -1,0 +1,28 @@
+import { parseColors } from '../color';
+import { wrapValue } from '../math';
+import { getRandom } from '../noise';
+import type { Painter } from '../span';
+import { getTrack, type Path } from './path';
+import { drawSprite, type SpriteColors } from './sprite';
+
+/** A sprite that shows for the first `onMs` of every `periodMs`, at a new position each time. */
+export type HopLayer = Path & {
+  type: 'hop';
+  colors: SpriteColors;
+  onMs: number;
+  periodMs: number;
+  /** LEDs toward the cuff per period. */
+  step: number | 'random';
+};
+
+export function createHopPainter(layer: HopLayer, salt: number): Painter {
+  const { onMs, periodMs, step } = layer;
+  const colors = parseColors(layer.colors);
+  return (span, timeMs) => {
+    if (wrapValue(timeMs, periodMs) >= onMs) return;
+    const track = getTrack(layer, span);
+    const hopCount = Math.floor(timeMs / periodMs);
+    const distance = step === 'random' ? getRandom(hopCount, salt) * track.lapLength : hopCount * step;
+    drawSprite(span, track, distance, colors);
+  };
+}
