@@ -1,1 +1,3 @@
-export {};
+export { parseHeartRateMeasurement } from './measurement';
+export { createHeartRateMonitor } from './monitor';
+export type * from './monitor-types';
