@@ -18,3 +18,8 @@ export function fillLeds(frame: Uint8Array, start: number, count: number, color:
     frame[offset + 2] = color & 255;
   }
 }
+
+export function getLedColor(frame: Uint8Array, ledIndex: number): Color {
+  const offset = ledIndex * BYTES_PER_LED;
+  return (frame[offset] << 16) | (frame[offset + 1] << 8) | frame[offset + 2];
+}

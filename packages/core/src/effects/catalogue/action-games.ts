@@ -1,12 +1,24 @@
 import type { EffectDefinition } from './effect-definition';
 import { dimColor, fadeColor, mirrorColors, repeatColor, rotateColors } from './sprite-colors';
 
-const CANDLE_FRAMES = ['#B45A00', '#D26900', '#F07800'].map((color) =>
-  mirrorColors([color, dimColor(color, 1 / 3)]),
-);
+const GHOST_FRAMES = [
+  ['#9696FF', '#3C3CC8'],
+  ['#DCDCFF', '#5A5AFF'],
+  ['#F5F5FF', '#7878FF'],
+  ['#B4B4FF', '#3232FF'],
+  ['#4646E6', '#1E1E78'],
+  ['#28288C', '#14003C'],
+].map(mirrorColors);
+
+const FLAME_COLORS = ['#B45A00', '#D26900', '#F07800'];
+/** Eight flickers, the first of which starts with a dip to half level. */
+const CANDLE_FRAMES = Array.from({ length: 8 * FLAME_COLORS.length }, (_, index) => {
+  const color = dimColor(FLAME_COLORS[index % FLAME_COLORS.length], index < 2 ? 0.5 : 1);
+  return mirrorColors([color, dimColor(color, 1 / 3)]);
+});
 
 const BURST_RADIUS = 11;
-const BURST_FRAMES = [1, 3, 5, 7, 9, BURST_RADIUS].map((radius) => [
+const BURST_FRAMES = [2, 4, 7, 9, BURST_RADIUS].map((radius) => [
   ...Array.from({ length: BURST_RADIUS - radius }, () => null),
   ...mirrorColors(fadeColor('#00C800', radius + 1, 1, 0.3)),
 ]);
@@ -22,15 +34,7 @@ export const ACTION_GAMES: readonly EffectDefinition[] = [
     paletteHex: ['#F07800', '#1E0032', '#14003C', '#280028', '#F5F5FF', '#B45A00', '#00C800'],
     layers: [
       { type: 'blocks', colors: ['#1E0032', '#14003C', '#280028'], velocity: -10 },
-      {
-        type: 'sprite',
-        frames: [0.5, 0.9, 1, 0.7, 0.2, 0.1].map((level) =>
-          ['#5050B4', '#F5F5FF', '#5050B4'].map((color) => dimColor(color, level)),
-        ),
-        frameMs: 42,
-        lapMs: 3000,
-        copyCount: 3,
-      },
+      { type: 'sprite', frames: GHOST_FRAMES, frameMs: 42, lapMs: 3000, copyCount: 3 },
       {
         type: 'sprite',
         frames: CANDLE_FRAMES,
@@ -45,10 +49,10 @@ export const ACTION_GAMES: readonly EffectDefinition[] = [
       {
         type: 'sprite',
         frames: BURST_FRAMES,
-        frameMs: 50,
+        frameMs: 62.5,
         start: 0.5,
         offset: -BURST_RADIUS,
-        blink: { onMs: 300, periodMs: 2400 },
+        blink: { onMs: 312.5, periodMs: 2500 },
       },
       {
         type: 'sprite',

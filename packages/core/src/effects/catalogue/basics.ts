@@ -41,7 +41,7 @@ export const BASICS: readonly EffectDefinition[] = [
     motionLabel: 'Shooting star',
     paletteHex: [],
     layers: (color) => [
-      { type: 'comet', color, velocity: 1.56, periodMs: 1667, tailLength: 0.7, falloff: 2.5 },
+      { type: 'comet', tail: { color, length: 0.7, falloff: 2.5 }, velocity: 1.56, periodMs: 1667 },
     ],
   },
 ];

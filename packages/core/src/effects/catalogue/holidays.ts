@@ -125,7 +125,14 @@ export const HOLIDAYS: readonly EffectDefinition[] = [
     paletteHex: ['#F15193', '#590521', '#FF0000'],
     layers: [
       { type: 'fill', color: '#590521' },
-      { type: 'sparkle', color: '#F15193', fraction: 0.12, cycleMs: 1250, isSoft: true },
+      {
+        type: 'sparkle',
+        color: '#F15193',
+        fraction: 0.12,
+        cycleMs: 1250,
+        isSoft: true,
+        blink: { onMs: 600, periodMs: 1111, delayMs: 500 },
+      },
       { type: 'pulse', color: '#FF0000', periodMs: 1111, travelMs: 180 },
     ],
   },

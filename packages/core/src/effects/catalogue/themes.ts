@@ -1,5 +1,14 @@
 import { HUE_STOPS } from '../color';
+import type { CometLayer } from '../layers/comet';
 import type { EffectDefinition } from './effect-definition';
+
+const BLUE_CYCLE: CometLayer = {
+  type: 'comet',
+  head: { color: '#C0FFFF', length: 0.03 },
+  tail: { color: '#00C8FF', length: 0.9, falloff: 2 },
+  velocity: 0.99,
+  periodMs: 2222,
+};
 
 export const THEMES: readonly EffectDefinition[] = [
   {
@@ -12,60 +21,14 @@ export const THEMES: readonly EffectDefinition[] = [
     paletteHex: ['#00C8FF', '#000C1E', '#C0FFFF', '#FFDC9E', '#FF5000'],
     layers: [
       { type: 'fill', color: '#000C1E' },
+      { ...BLUE_CYCLE, side: 'right' },
+      { ...BLUE_CYCLE, side: 'left', offset: 1.1 },
       {
         type: 'comet',
-        color: '#00C8FF',
-        velocity: 0.99,
-        periodMs: 2222,
-        tailLength: 0.9,
-        falloff: 2,
-        side: 'right',
-      },
-      {
-        type: 'comet',
-        color: '#C0FFFF',
-        velocity: 0.99,
-        periodMs: 2222,
-        tailLength: 0.03,
-        falloff: 0,
-        side: 'right',
-      },
-      {
-        type: 'comet',
-        color: '#00C8FF',
-        velocity: 0.99,
-        periodMs: 2222,
-        tailLength: 0.9,
-        falloff: 2,
-        offset: 1.1,
-        side: 'left',
-      },
-      {
-        type: 'comet',
-        color: '#C0FFFF',
-        velocity: 0.99,
-        periodMs: 2222,
-        tailLength: 0.03,
-        falloff: 0,
-        offset: 1.1,
-        side: 'left',
-      },
-      {
-        type: 'comet',
-        color: '#FF5000',
+        head: { color: '#FFDC9E', length: 0.03 },
+        tail: { color: '#FF5000', length: 0.5, falloff: 2 },
         velocity: -0.74,
         periodMs: 3230,
-        tailLength: 0.5,
-        falloff: 2,
-        offset: 0.4,
-      },
-      {
-        type: 'comet',
-        color: '#FFDC9E',
-        velocity: -0.74,
-        periodMs: 3230,
-        tailLength: 0.03,
-        falloff: 0,
         offset: 0.4,
       },
     ],
@@ -147,7 +110,7 @@ export const THEMES: readonly EffectDefinition[] = [
     pattern: 'flicker',
     motionLabel: 'Flickering flames',
     paletteHex: ['#FF8C00', '#FFE532', '#FF0000', '#1B0000'],
-    layers: [{ type: 'fire', colors: ['#000000', '#800000', '#FF0000', '#FF6000', '#FFC000', '#FFFF80'] }],
+    layers: [{ type: 'fire', colors: ['#000000', '#800000', '#FF0000', '#FF4600', '#FF8C00', '#FFE532'] }],
   },
   {
     id: 'theme.aurora',

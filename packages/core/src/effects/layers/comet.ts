@@ -8,27 +8,29 @@ const CUFF_POSITION = 2;
 /** A moving point with a fading tail, added to the layers beneath. Distances are in parts. */
 export type CometLayer = {
   type: 'comet';
-  color: HexColor;
+  /** `falloff` is the exponent of the fade: 1 is linear. */
+  tail: { color: HexColor; length: number; falloff: number };
+  /** A solid segment ahead of the tail. */
+  head?: { color: HexColor; length: number };
   /** Positive enters at the hem, and negative at the cuff. */
   velocity: number;
   periodMs: number;
   /** The distance already traveled at time 0. */
   offset?: number;
-  tailLength: number;
-  /** The exponent of the fade: 0 is no fade, and 1 is linear. */
-  falloff: number;
 };
 
-export function createCometPainter(layer: CometLayer): Painter {
-  const { velocity, periodMs, offset = 0, tailLength, falloff } = layer;
-  const color = parseColor(layer.color);
+export function createCometPainter({ tail, head, velocity, periodMs, offset = 0 }: CometLayer): Painter {
   const partsPerMs = Math.abs(velocity) / 1000;
+  const segments = [{ ...tail, color: parseColor(tail.color), lag: head?.length ?? 0 }];
+  if (head) segments.push({ color: parseColor(head.color), length: head.length, falloff: 0, lag: 0 });
   return (span, timeMs) => {
     const distance = wrapValue(offset + partsPerMs * timeMs, partsPerMs * periodMs);
-    const placement =
-      velocity > 0
-        ? { center: distance, hemwardLength: tailLength, cuffwardLength: 0 }
-        : { center: CUFF_POSITION - distance, hemwardLength: 0, cuffwardLength: tailLength };
-    addGlow(span, { color, falloff, ...placement });
+    for (const { color, length, falloff, lag } of segments) {
+      const placement =
+        velocity > 0
+          ? { center: distance - lag, hemwardLength: length, cuffwardLength: 0 }
+          : { center: CUFF_POSITION - distance + lag, hemwardLength: 0, cuffwardLength: length };
+      addGlow(span, { color, falloff, ...placement });
+    }
   };
 }

@@ -3,7 +3,6 @@ import { getNoiseOffset, NOISE, NOISE_MASK } from '../noise';
 import { getAxis, type Painter } from '../span';
 
 const SHOULDER_HEAT = 0.04;
-const END_HEAT = 0.85;
 const LED_VARIATION = 0.2;
 const LED_CYCLE_MS = 71;
 const GROUP_VARIATION = 0.15;
@@ -22,7 +21,7 @@ export function createFirePainter({ colors }: FireLayer): Painter {
     const ledOffset = noiseSeed + getNoiseOffset(timeMs, LED_CYCLE_MS, 0);
     const groupOffset = noiseSeed + getNoiseOffset(timeMs, GROUP_CYCLE_MS, 1);
     for (let index = 0; index < pixels.length; index++) {
-      const meanHeat = SHOULDER_HEAT + (END_HEAT - SHOULDER_HEAT) * Math.abs(origin + index * step - 1);
+      const meanHeat = SHOULDER_HEAT + (1 - SHOULDER_HEAT) * Math.abs(origin + index * step - 1);
       const variation =
         LED_VARIATION * (2 * NOISE[(ledOffset + index) & NOISE_MASK] - 1) +
         GROUP_VARIATION * (2 * NOISE[(groupOffset + index / GROUP_SIZE) & NOISE_MASK] - 1);

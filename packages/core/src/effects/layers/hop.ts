@@ -5,13 +5,15 @@ import type { Painter } from '../span';
 import { getTrack, type Path } from './path';
 import { drawSprite, type SpriteColors } from './sprite';
 
+const RANDOM_STEP_MS = 40;
+
 /** A sprite that shows for the first `onMs` of every `periodMs`, at a new position each time. */
 export type HopLayer = Path & {
   type: 'hop';
   colors: SpriteColors;
   onMs: number;
   periodMs: number;
-  /** LEDs toward the cuff per period. */
+  /** LEDs toward the cuff per period. `random` moves every `RANDOM_STEP_MS` instead. */
   step: number | 'random';
 };
 
@@ -21,8 +23,10 @@ export function createHopPainter(layer: HopLayer, salt: number): Painter {
   return (span, timeMs) => {
     if (wrapValue(timeMs, periodMs) >= onMs) return;
     const track = getTrack(layer, span);
-    const hopCount = Math.floor(timeMs / periodMs);
-    const distance = step === 'random' ? getRandom(hopCount, salt) * track.lapLength : hopCount * step;
+    const distance =
+      step === 'random'
+        ? getRandom(Math.floor(timeMs / RANDOM_STEP_MS), salt) * track.lapLength
+        : Math.floor(timeMs / periodMs) * step;
     drawSprite(span, track, distance, colors);
   };
 }
