@@ -1,1 +1,3 @@
+export * from './layout-limitations';
+export * from './link';
 export * from './link-types';

@@ -1,0 +1,87 @@
+import type { Scanner } from '../bluetooth/scanner';
+import type { Advertisement, Unsubscribe } from '../bluetooth/transport';
+import { createNearbyController, findOtherFirmwareName, listCompatibleControllers } from './advertisements';
+import type { ConnectionState, NearbyController } from './link-types';
+import { createTimers } from './timers';
+
+const SCAN_DURATION_MS = 10_000;
+/** How long after the first controller is seen a second one still prevents an automatic connection. */
+const COLLECTION_DURATION_MS = 1500;
+
+type DiscoveryOptions = {
+  scanner: Scanner;
+  rememberedId: string | null;
+  /** The user asked for the list, so no controller is selected automatically. */
+  isManual: boolean;
+  onListChange(state: ConnectionState): void;
+  /** Ends the discovery. */
+  onSelect(controller: NearbyController): void;
+  /** Ends the discovery with nothing selected. */
+  onEnd(state: ConnectionState): void;
+};
+
+/** Runs one scan and decides which controller to use. No callback runs before it returns. */
+export function startDiscovery(options: DiscoveryOptions): Unsubscribe {
+  const { scanner, rememberedId, isManual } = options;
+  const timers = createTimers();
+  let devices: Advertisement[] = [];
+  let controllers: NearbyController[] = [];
+  let phase: 'starting' | 'searching' | 'collecting' | 'listing' = 'starting';
+
+  function stopDiscovery() {
+    timers.dispose();
+    stopWatching();
+  }
+
+  function selectController(controller: NearbyController) {
+    stopDiscovery();
+    options.onSelect(controller);
+  }
+
+  /** With a remembered controller absent, the only one in range is probably a stranger's. */
+  function canSelectOnlyController(): boolean {
+    return phase === 'collecting' && controllers.length === 1 && rememberedId === null;
+  }
+
+  function publishList() {
+    options.onListChange({ status: 'choosing', controllers, isScanning: true });
+  }
+
+  function endCollection() {
+    if (canSelectOnlyController()) return selectController(controllers[0]);
+    phase = 'listing';
+    publishList();
+  }
+
+  function getFinalState(): ConnectionState {
+    if (isManual || controllers.length > 0) return { status: 'choosing', controllers, isScanning: false };
+    const name = findOtherFirmwareName(devices);
+    return name ? { status: 'incompatible', name } : { status: 'notFound' };
+  }
+
+  function endScan() {
+    if (canSelectOnlyController()) return selectController(controllers[0]);
+    stopDiscovery();
+    options.onEnd(getFinalState());
+  }
+
+  function handleDevices(newDevices: Advertisement[]) {
+    const remembered = isManual ? undefined : newDevices.find(({ id }) => id === rememberedId);
+    if (remembered) return selectController(createNearbyController(remembered));
+
+    devices = newDevices;
+    controllers = listCompatibleControllers(devices);
+    if (phase === 'starting') {
+      phase = isManual ? 'listing' : 'searching';
+      timers.setTimeout(endScan, SCAN_DURATION_MS);
+    }
+    if (phase === 'searching' && controllers.length > 0) {
+      phase = 'collecting';
+      timers.setTimeout(endCollection, COLLECTION_DURATION_MS);
+    }
+    if (phase === 'listing') publishList();
+  }
+
+  const stopWatching = scanner.watchDevices(handleDevices, endScan);
+  return stopDiscovery;
+}
