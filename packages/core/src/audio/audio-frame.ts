@@ -11,3 +11,12 @@ export type AudioFrame = {
   bands: readonly number[];
   isBeat: boolean;
 };
+
+export const SILENT_AUDIO_FRAME: AudioFrame = {
+  level: 0,
+  bass: 0,
+  mid: 0,
+  treble: 0,
+  bands: Array<number>(AUDIO_BAND_COUNT).fill(0),
+  isBeat: false,
+};
