@@ -1,3 +1,4 @@
+/// <reference types="node" />
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import path from 'node:path';
 import { version } from './package.json';
@@ -36,6 +37,8 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
+        // expo-audio needs this only for `setAudioModeAsync` and its file recorder, not for the PCM stream.
+        'android.permission.MODIFY_AUDIO_SETTINGS',
       ],
     },
     plugins: [
