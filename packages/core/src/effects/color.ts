@@ -5,7 +5,7 @@ export type HexColor = string;
 export type Color = number;
 
 /** A lookup table of `RAMP_SIZE` colors. */
-export type Ramp = Int32Array;
+type Ramp = Int32Array;
 
 export const RAMP_SIZE = 256;
 export const BLACK: Color = 0x000000;

@@ -21,7 +21,7 @@ export type MusicState = {
   msSinceBeat: number;
 };
 
-export type HeartbeatState = { bpm: number; msSinceBeat: number };
+type HeartbeatState = { bpm: number; msSinceBeat: number };
 
 /** What the live effects read. `timeMs` is on the same clock as in `renderFrame`. */
 export type LiveSource = {

@@ -1,4 +1,12 @@
-import { getLedIndex, getPartSide, isSleeve, type Side, type Wiring, type Zone } from '../layout/layout';
+import {
+  getLedIndex,
+  getPartSide,
+  isSleeve,
+  type Part,
+  type Side,
+  type Wiring,
+  type Zone,
+} from '../layout/layout';
 import { clampValue } from './math';
 
 /**
@@ -8,8 +16,8 @@ import { clampValue } from './math';
 export type Span = {
   /** One `Color` per LED, ordered from the hem end to the cuff end. */
   pixels: Int32Array;
-  /** Back, collar and other zones are drawn as fronts. */
-  part: 'front' | 'sleeve';
+  /** Collar and other zones count as `front`. A `back` has the position of a front on the run. */
+  part: 'front' | 'back' | 'sleeve';
   side: Side | null;
   /** The number of LEDs on the run before `pixels[0]`. */
   runOffset: number;
@@ -25,12 +33,17 @@ export type Span = {
 export type Unit = 'led' | 'part' | 'run';
 
 /** `pixels[index]` is at position `origin + index * step`. */
-export type Axis = { origin: number; step: number };
+type Axis = { origin: number; step: number };
 
 /** An interval of the run, in fractions of its length from the hem. */
 export type RunRange = readonly [from: number, to: number];
 
 export const WHOLE_RUN: RunRange = [0, 1];
+
+function getSpanPart(part: Part): Span['part'] {
+  if (isSleeve(part)) return 'sleeve';
+  return part === 'back' ? 'back' : 'front';
+}
 
 /** Returns the LED count of the longest zone that completes the run of `zone`, or 0 if none does. */
 function getAdjoiningLedCount(zone: Zone, litZones: readonly Zone[]): number {
@@ -50,7 +63,7 @@ export function createSpans(wiring: Wiring, isSymmetric: boolean): Span[] {
     const runOffset = isOnSleeve ? adjoiningLedCount : 0;
     return {
       pixels: new Int32Array(zone.count),
-      part: isOnSleeve ? 'sleeve' : 'front',
+      part: getSpanPart(zone.part),
       side: getPartSide(zone.part),
       runOffset,
       runLedCount: zone.count + adjoiningLedCount,

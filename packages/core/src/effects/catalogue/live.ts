@@ -18,7 +18,7 @@ export const LIVE_EFFECTS: readonly EffectDefinition[] = [
     ignoresSpeed: true,
     layers: [
       MUSIC_IDLE_GLOW,
-      { type: 'meter', colors: ['#00FF40', '#FFE000', '#FF0000'], peakColor: '#FFFFFF', part: 'sleeve' },
+      { type: 'meter', colors: ['#00FF40', '#FFE000', '#FF0000'], peakColor: '#FFFFFF', parts: ['sleeve'] },
       {
         type: 'beatHue',
         degreesPerBeat: 47,
@@ -26,10 +26,10 @@ export const LIVE_EFFECTS: readonly EffectDefinition[] = [
         input: 'level',
         levelRange: [0.1, 0.4],
         flashLevel: 0,
-        part: 'front',
+        parts: ['front', 'back'],
       },
-      { type: 'beatSpot', degreesPerBeat: 47, radius: 0.18, velocity: 2.2, part: 'front' },
-      { type: 'trebleSparkle', color: '#A0A0A0', maxFraction: 0.35, cycleMs: 40, part: 'front' },
+      { type: 'beatSpot', degreesPerBeat: 47, radius: 0.18, velocity: 2.2, parts: ['front', 'back'] },
+      { type: 'trebleSparkle', color: '#A0A0A0', maxFraction: 0.35, cycleMs: 40, parts: ['front', 'back'] },
     ],
   },
   {

@@ -2,7 +2,7 @@ import { addColors, type Color } from '../color';
 import { getAxis, type Span } from '../span';
 
 /** A light that fades with the distance from `center`. Distances are in parts. */
-export type Glow = {
+type Glow = {
   color: Color;
   center: number;
   hemwardLength: number;

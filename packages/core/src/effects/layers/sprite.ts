@@ -34,11 +34,13 @@ export function drawSprite(
 ): void {
   const { firstPixelIndex, length, lapLength, bounces } = track;
   const lapDistance = getLapDistance(track, distance);
-  const firstPosition = bounces ? Math.min(lapDistance, lapLength - lapDistance) : lapDistance;
+  // A bouncing sprite turns when its center reaches an end, so that it never leaves the range.
+  const centerOffset = Math.floor(((colors.length - 1) * spacing) / 2);
+  const firstPosition = bounces ? Math.min(lapDistance, lapLength - lapDistance) - centerOffset : lapDistance;
   for (let colorIndex = 0; colorIndex < colors.length; colorIndex++) {
     const position = (firstPosition + colorIndex * spacing) % lapLength;
     const index = firstPixelIndex + position;
-    const isVisible = position < length && index >= 0 && index < pixels.length;
+    const isVisible = position >= 0 && position < length && index >= 0 && index < pixels.length;
     if (isVisible && colors[colorIndex] !== TRANSPARENT) pixels[index] = colors[colorIndex];
   }
 }
