@@ -23,7 +23,7 @@ export type CommandQueue = {
   cancel(key: string): void;
   isPending(key: string): boolean;
   runJobStep: RunJobStep;
-  /** Sends every setting again after `RESEND_DELAY_MS`. */
+  /** Sends every setting again within `RESEND_DELAY_MS`. */
   requestResync(): void;
   dispose(): void;
 };
@@ -35,7 +35,7 @@ export function createCommandQueue(options: CommandQueueOptions): CommandQueue {
   /** Consecutive failures by key, not by command, so that repeats cannot hide a silent controller. */
   const failureCounts = new Map<string, number>();
   const undeliveredKeys = new Set<string>();
-  const resyncKeys = new Set<string>();
+  let remainingResyncCount = 0;
   let isResendScheduled = false;
   let isDisposed = false;
 
@@ -53,10 +53,6 @@ export function createCommandQueue(options: CommandQueueOptions): CommandQueue {
     return { key, priority, start };
   }
 
-  function createNewestOperations(keys: string[]): Operation[] {
-    return keys.flatMap((key) => newestCommands.get(key) ?? []).map(createOperation);
-  }
-
   function handleResult(command: Command, failure: WriteResult) {
     if (isDisposed) return;
     const { key, followUpKey } = command;
@@ -67,7 +63,7 @@ export function createCommandQueue(options: CommandQueueOptions): CommandQueue {
 
     const nextKeys = failure && isNewest && !isFinalFailure ? [key] : [];
     if (followUpKey) nextKeys.push(followUpKey);
-    scheduler.prepend(createNewestOperations(nextKeys));
+    scheduler.prepend(nextKeys.flatMap((nextKey) => newestCommands.get(nextKey) ?? []).map(createOperation));
 
     if (!failure) {
       if (isNewest) undeliveredKeys.delete(key);
@@ -85,17 +81,22 @@ export function createCommandQueue(options: CommandQueueOptions): CommandQueue {
     if (isFirstOfBurst) options.onDeliveryFailure(failure);
   }
 
+  function resendSettings() {
+    const isDue = ({ key, isSentOnce }: Command) =>
+      undeliveredKeys.has(key) || (remainingResyncCount > 0 && !isSentOnce);
+    const commands = [...newestCommands.values()].filter(
+      (command) => isDue(command) && !scheduler.isUnanswered(command.key),
+    );
+    isResendScheduled = false;
+    remainingResyncCount = Math.max(0, remainingResyncCount - 1);
+    if (remainingResyncCount > 0) scheduleResend();
+    scheduler.append(commands.map(createOperation));
+  }
+
   function scheduleResend() {
     if (isResendScheduled) return;
     isResendScheduled = true;
-    options.timers.setTimeout(() => {
-      const keys = [...newestCommands.keys()].filter(
-        (key) => (undeliveredKeys.has(key) || resyncKeys.has(key)) && !scheduler.isUnanswered(key),
-      );
-      isResendScheduled = false;
-      resyncKeys.clear();
-      scheduler.append(createNewestOperations(keys));
-    }, RESEND_DELAY_MS);
+    options.timers.setTimeout(resendSettings, RESEND_DELAY_MS);
   }
 
   return {
@@ -117,9 +118,8 @@ export function createCommandQueue(options: CommandQueueOptions): CommandQueue {
         scheduler.append([{ key: 'job', priority: 'normal', start }]);
       }),
     requestResync() {
-      for (const { key, isSentOnce } of newestCommands.values()) {
-        if (!isSentOnce) resyncKeys.add(key);
-      }
+      // A resync that is already scheduled may start while late replies still arrive, so another follows it.
+      remainingResyncCount = isResendScheduled ? 2 : 1;
       scheduleResend();
     },
     dispose() {
