@@ -24,7 +24,7 @@ export const PROTOCOL_CASES = [
   { protocol: 'ledlink', createController: createFakeLedlinkController },
 ];
 
-export const INITIAL_OUTPUT: Output = {
+const INITIAL_OUTPUT: Output = {
   selection: { effectId: 'theme.aurora', colorHex: null, brightness: 60, speed: 40 },
   isPowerOn: true,
   turnSignal: 'off',

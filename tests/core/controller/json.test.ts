@@ -155,6 +155,16 @@ describe('replies without an id', () => {
     expect(harness.controller.getState().brightness).toBe(90);
   });
 
+  test('a write that never completes is sent again although a stray reply acknowledged it', async () => {
+    const { controller, changeSelection } = await connectJson();
+    controller.setConditions({ areWritesStalled: true });
+    changeSelection({ brightness: 90 });
+    controller.resetConditions();
+    controller.sendRawReply(new TextEncoder().encode('{"ok":true}'));
+    await advanceTime(4000);
+    expect(controller.getState().brightness).toBe(90);
+  });
+
   test('a controller that falls silent during music is reported', async () => {
     const { link, controller, failures } = await connectJson();
     controller.setConditions({ isSilent: true });

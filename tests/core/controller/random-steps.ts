@@ -60,7 +60,8 @@ const conditions: fc.Arbitrary<Partial<FakeConditions>> = fc.oneof(
   fc.constant({ isSilent: false, isRejecting: false, areWritesStalled: false }),
 );
 
-const reply = fc.constantFrom('', '{"ok":', '{"ok":true}', '{"ok":false}', 'x'.repeat(300));
+/** Malformed only: without ids, a well-formed extra reply plus a lost write looks exactly like a delivery. */
+const reply = fc.constantFrom('', '{"ok":', '{"ok":1}', '[]', 'x'.repeat(300));
 
 const event = fc.oneof(
   { weight: 12, arbitrary: fc.record({ outputChanges }) },

@@ -18,7 +18,7 @@ export type Operation = {
   start(): Transmission<unknown>;
 };
 
-export type OperationScheduler = {
+type OperationScheduler = {
   /** An operation that replaces a pending one takes its position. */
   append(operations: Operation[]): void;
   /** Places `operations` ahead of the others of their priority. */

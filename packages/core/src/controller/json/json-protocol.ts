@@ -21,9 +21,9 @@ function createJsonDriver({ connection, gatt, timers, runJobStep, requestResync 
   });
 
   function transmitBytes(bytes: Uint8Array, { isLive }: { isLive: boolean }): Transmission<WriteResult> {
-    const { result, settle } = replies.expectReply(isLive);
+    const { result, withdraw } = replies.expectReply(isLive);
     const gattCompletion = gatt.write(COMMAND, bytes).then((failure) => {
-      if (failure) settle(failure);
+      if (failure) withdraw(failure);
     });
     return { gattCompletion, result };
   }

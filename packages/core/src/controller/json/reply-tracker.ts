@@ -1,4 +1,5 @@
 import { REPLY_TIMEOUT_MS, type WriteResult } from '../gatt-client';
+import type { DeliveryFailure } from '../link-types';
 import type { Timers } from '../timers';
 
 /**
@@ -9,9 +10,9 @@ const MAX_LAGGING_REPLY_COUNT = 4;
 
 type UnansweredWrite = { isLive: boolean; settle(result: WriteResult): void };
 
-export type ReplyTracker = {
-  /** Call it before the write: a reply can precede the GATT response. `settle` withdraws the write. */
-  expectReply(isLive: boolean): { result: Promise<WriteResult>; settle(result: WriteResult): void };
+type ReplyTracker = {
+  /** Call it before the write: a reply can precede the GATT response. Call `withdraw` if the write fails. */
+  expectReply(isLive: boolean): { result: Promise<WriteResult>; withdraw(failure: DeliveryFailure): void };
   handleReply(isOk: boolean): void;
   waitUntilAnswered(): Promise<void>;
 };
@@ -48,8 +49,13 @@ export function createReplyTracker(timers: Timers, onMismatch: () => void): Repl
         resolveResult(writeResult);
       }
 
+      function withdraw(failure: DeliveryFailure) {
+        if (unanswered.has(write)) settle(failure);
+        else onMismatch();
+      }
+
       unanswered.add(write);
-      return { result, settle };
+      return { result, withdraw };
     },
     handleReply(isOk) {
       const [oldest, ...newer] = unanswered;
