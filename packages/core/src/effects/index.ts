@@ -5,3 +5,4 @@ export { createEffectRenderer } from './effect-renderer';
 export { createLiveInput, getPulseIntervalMs, type LiveInput } from './live-input';
 export { searchEffects } from './search-effects';
 export { createThumbnailRenderer } from './thumbnail-renderer';
+export { createEffectClock } from './effect-clock';

@@ -1,0 +1,2 @@
+export * from './favourite';
+export * from './playlist';

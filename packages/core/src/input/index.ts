@@ -1,0 +1,3 @@
+export * from './color-hex';
+export * from './name';
+export * from './whole-number';

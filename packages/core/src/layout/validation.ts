@@ -1,0 +1,51 @@
+import { getZoneRange, sortZonesByStart, type LedRange, type Wiring, type Zone } from './layout';
+
+export type WiringError = { message: string; zoneIds: string[] };
+
+export function formatRange({ first, last }: LedRange): string {
+  return first === last ? `${first}` : `${first}–${last}`;
+}
+
+/** Returns "LED 7" or "LEDs 7–12". */
+export function describeRange(range: LedRange): string {
+  return `${range.first === range.last ? 'LED' : 'LEDs'} ${formatRange(range)}`;
+}
+
+/** Compares each zone with the earlier zone that reaches furthest: at most one error per zone. */
+function findOverlaps(zones: Zone[]): WiringError[] {
+  const errors: WiringError[] = [];
+  const [firstZone, ...laterZones] = sortZonesByStart(zones);
+  let furthestZone = firstZone;
+  for (const zone of laterZones) {
+    const furthestIndex = getZoneRange(furthestZone).last;
+    const { first, last } = getZoneRange(zone);
+    if (first <= furthestIndex) {
+      const overlap = describeRange({ first, last: Math.min(last, furthestIndex) });
+      errors.push({
+        message: `${furthestZone.name} and ${zone.name} overlap at ${overlap}.`,
+        zoneIds: [furthestZone.id, zone.id],
+      });
+    }
+    if (last > furthestIndex) furthestZone = zone;
+  }
+  return errors;
+}
+
+function findOverflows(zones: Zone[], totalLeds: number): WiringError[] {
+  return zones
+    .filter((zone) => getZoneRange(zone).last >= totalLeds)
+    .map((zone) => ({
+      message: `${zone.name} ends at LED ${getZoneRange(zone).last}, but the strip ends at LED ${totalLeds - 1}.`,
+      zoneIds: [zone.id],
+    }));
+}
+
+/** Checks the rules that span several fields. Zones with a `count` of 0 have no range to check. */
+export function findWiringErrors({ totalLeds, zones }: Wiring): WiringError[] {
+  const zonesWithRange = zones.filter(({ count }) => count > 0);
+  const errors = [...findOverlaps(zonesWithRange), ...findOverflows(zonesWithRange, totalLeds)];
+  if (zones.length === 0) errors.push({ message: 'Add at least one zone.', zoneIds: [] });
+  else if (!zones.some(({ lit }) => lit))
+    errors.push({ message: 'At least one zone must be lit.', zoneIds: [] });
+  return errors;
+}
