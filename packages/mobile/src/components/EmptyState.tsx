@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tint } from '~/theme/tints';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+type Props = { icon: LucideIcon; tint: Tint; title: string; message?: string; children?: ReactNode };
+
+/** Says why there is nothing to show. `children` are the ways forward. */
+export function EmptyState({ icon, tint, title, message, children }: Props) {
+  return (
+    <View className="gap-4 pt-2">
+      <View className="items-center gap-2">
+        <IconTile icon={icon} tint={tint} isLarge />
+        <Text role="heading" variant="heading" className="text-center">
+          {title}
+        </Text>
+        {message && (
+          <Text color="mutedForeground" className="text-center">
+            {message}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

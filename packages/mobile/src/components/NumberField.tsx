@@ -1,0 +1,44 @@
+import { parseWholeNumber, type NumberLimits } from '@seamlight/core';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useDevices } from '~/store/context';
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
+
+type Props = {
+  label: string;
+  text: string;
+  limits: NumberLimits;
+  error?: string;
+  onChangeText: (text: string) => void;
+};
+
+/** A whole number that can be typed or stepped. */
+export function NumberField({ label, text, limits, error, onChangeText }: Props) {
+  const { haptics } = useDevices();
+
+  function stepValue(increment: number) {
+    const { value } = parseWholeNumber(text, limits);
+    const nextValue = value === undefined ? limits.min : value + increment;
+    haptics.play('selection');
+    onChangeText(String(Math.min(limits.max, Math.max(limits.min, nextValue))));
+  }
+
+  return (
+    <TextField
+      label={label}
+      value={text}
+      error={error}
+      inputMode="numeric"
+      selectTextOnFocus
+      className="text-center"
+      onChangeText={onChangeText}
+      leading={
+        <IconButton icon={Minus} label={`Decrease ${label}`} variant="plain" onPress={() => stepValue(-1)} />
+      }
+      trailing={
+        <IconButton icon={Plus} label={`Increase ${label}`} variant="plain" onPress={() => stepValue(1)} />
+      }
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { vars } from 'nativewind';
+import { createContext, use } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { DARK_COLORS, LIGHT_COLORS } from './tokens';
+
+export type Appearance = 'light' | 'dark';
+
+function createTheme(colors: typeof DARK_COLORS) {
+  const variables = Object.entries(colors).map(([name, color]) => [`--${name}`, color]);
+  return { colors, variables: vars(Object.fromEntries(variables)) };
+}
+
+const THEMES = { light: createTheme(LIGHT_COLORS), dark: createTheme(DARK_COLORS) };
+
+const AppearanceContext = createContext<Appearance>('light');
+
+export function useAppearance(): Appearance {
+  return use(AppearanceContext);
+}
+
+/** For props that take a color value and no class. */
+export function useColors() {
+  return THEMES[useAppearance()].colors;
+}
+
+/** A view whose descendants resolve the color tokens for `appearance`. */
+export function ThemeScope({ appearance, style, ...viewProps }: ViewProps & { appearance: Appearance }) {
+  return (
+    <AppearanceContext value={appearance}>
+      <View {...viewProps} style={[THEMES[appearance].variables, style]} />
+    </AppearanceContext>
+  );
+}
