@@ -36,6 +36,7 @@ export function createMicrophone(): Microphone {
 
       async function startStream() {
         if (!isActive) return;
+        // eslint-disable-next-line import/namespace -- the rule cannot see the members of a native module
         stream = new AudioModule.AudioStream(STREAM_OPTIONS);
         stream.addListener('audioStreamBuffer', (buffer) => {
           if (isActive) onBuffer(getFirstChannel(buffer), buffer.sampleRate);
