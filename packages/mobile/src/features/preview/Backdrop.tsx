@@ -1,0 +1,22 @@
+import { useId } from 'react';
+import { View } from 'react-native';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+
+/** A faint pool of light behind the jacket. It reaches under the header and the caption. */
+export function Backdrop({ colorHex }: { colorHex: string }) {
+  const gradientId = useId();
+  return (
+    <View aria-hidden className="pointer-events-none absolute -bottom-24 -left-16 -right-16 -top-24">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <RadialGradient id={gradientId}>
+            <Stop offset={0} stopColor={colorHex} stopOpacity={0.24} />
+            <Stop offset={0.55} stopColor={colorHex} stopOpacity={0.1} />
+            <Stop offset={1} stopColor={colorHex} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}

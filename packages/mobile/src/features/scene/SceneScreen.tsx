@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ThemeScope, useAppearance, type Appearance } from '~/theme/ThemeScope';
+import { SceneContext } from './scene-context';
+import { useSceneLayout } from './use-scene-layout';
+
+type Props = {
+  header: ReactNode;
+  /** Between the header and the sheet: a preview, with or without a caption. */
+  scene?: ReactNode;
+  fixedJacketHeight?: number;
+  /** Overrides the system appearance for the sheet. */
+  appearance?: Appearance;
+  children: ReactNode;
+};
+
+/** The frame of every screen: a night scene above a rounded sheet. */
+export function SceneScreen({ header, scene, fixedJacketHeight, appearance, children }: Props) {
+  const systemAppearance = useAppearance();
+  return (
+    <SceneContext value={useSceneLayout(fixedJacketHeight)}>
+      <ThemeScope
+        appearance="dark"
+        className="flex-1 overflow-hidden bg-previewBackground"
+        style={{ paddingTop: useSafeAreaInsets().top }}
+      >
+        <View className="z-10 px-5 pt-2">{header}</View>
+        {scene}
+        <ThemeScope
+          appearance={appearance ?? systemAppearance}
+          className="mt-2.5 flex-1 overflow-hidden rounded-t-sheet bg-background"
+        >
+          {children}
+        </ThemeScope>
+      </ThemeScope>
+    </SceneContext>
+  );
+}

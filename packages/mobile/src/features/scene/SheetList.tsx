@@ -1,0 +1,36 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { createContext, useState, type Ref } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSheetScrollProps } from './use-sheet-scroll-props';
+
+/** The keys of the rows on screen. The set is mutated, so scrolling causes no render. Null outside a list. */
+export const VisibleKeysContext = createContext<ReadonlySet<string> | null>(null);
+
+const VIEWABILITY_CONFIG = { minimumViewTime: 0, itemVisiblePercentThreshold: 1 };
+
+type Props<Item extends { id: string }> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+
+export function SheetList<Item extends { id: string }>({ contentContainerStyle, ...listProps }: Props<Item>) {
+  const scrollProps = useSheetScrollProps();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const [visibleKeys] = useState(() => new Set<string>());
+  const paddingBottom = Math.max(scrollProps.contentContainerStyle.paddingBottom, keyboardHeight);
+
+  return (
+    <VisibleKeysContext value={visibleKeys}>
+      <FlashList
+        {...scrollProps}
+        keyExtractor={({ id }) => id}
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={[contentContainerStyle, { paddingBottom }]}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) => {
+          visibleKeys.clear();
+          for (const { key } of viewableItems) visibleKeys.add(key);
+        }}
+        {...listProps}
+      />
+    </VisibleKeysContext>
+  );
+}
