@@ -1,0 +1,8 @@
+import type { Haptic, Haptics } from '~/devices/devices';
+
+export type FakeHaptics = Haptics & { played: Haptic[] };
+
+export function createFakeHaptics(): FakeHaptics {
+  const played: Haptic[] = [];
+  return { played, play: (haptic) => played.push(haptic) };
+}
