@@ -1,5 +1,5 @@
 import { AUDIO_BAND_COUNT, createAudioAnalyzer, SILENT_AUDIO_FRAME, type AudioFrame } from '@seamlight/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createBeatSynthesizer } from '../../../dev/fakes/microphone';
 

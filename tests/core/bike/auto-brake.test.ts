@@ -1,5 +1,5 @@
 import { createAutoBrakeDetector, type LocationSample } from '@seamlight/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 function createSample(

@@ -1,5 +1,5 @@
 import { getLayoutLimitations, SAMPLE_LAYOUT, type Layout, type Part } from '@seamlight/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { assert, describe, expect, test } from 'vitest';
 import { createFakeJsonController, createFakeLedlinkController } from '../../../dev/fakes/bluetooth';
 import { validLayoutArbitrary } from '../support/arbitraries';

@@ -1,5 +1,5 @@
 import { EFFECTS, SAMPLE_LAYOUT, type Output } from '@seamlight/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { FakeConditions, FakeController } from '../../../dev/fakes/bluetooth';
 import { validLayoutArbitrary } from '../support/arbitraries';
 import { createAudioFrame, type Harness } from './harness';

@@ -5,7 +5,7 @@ import {
   type EffectSelection,
   type Wiring,
 } from '@seamlight/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { validLayoutArbitrary } from '../support/arbitraries';
 import {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 import { createFakeHeartRateSensor, createFakeOtherController } from '../../../dev/fakes/bluetooth';
 import { advanceTime, connectSensors, FIRST_READING_MS, startMonitor } from './monitor-setup';

@@ -1,5 +1,5 @@
 import { parseHeartRateMeasurement } from '@seamlight/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 it.each([

@@ -1,5 +1,5 @@
 import { createLiveInput, createOutputRenderer, getZoneColorHex, type Output } from '@seamlight/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createSelection, createWiring, createZone, findIndices, getColors, OFF } from '../effects/frames';
 import { validLayoutArbitrary } from '../support/arbitraries';

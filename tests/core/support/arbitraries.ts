@@ -6,7 +6,7 @@ import {
   STRIP_TYPES,
   type Layout,
 } from '@seamlight/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 function createLayoutArbitrary(maxZoneCount: number): fc.Arbitrary<Layout> {
   const maxGap = 5;
