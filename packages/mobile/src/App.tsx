@@ -2,12 +2,11 @@ import './theme/global.css';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Toaster } from 'sonner-native';
 import { showToast } from '~/components/toast';
+import { ToastHost } from '~/components/ToastHost';
 import type { Devices } from '~/devices/devices';
 import { ConnectionSheetProvider } from '~/features/connection/ConnectionSheetProvider';
 import { ErrorScreen } from '~/features/errors/ErrorScreen';
@@ -15,7 +14,7 @@ import { useStorageErrorToast } from '~/features/errors/use-storage-error-toast'
 import { TouchLock } from '~/features/touch-lock/TouchLock';
 import { RootNavigator } from '~/navigation/RootNavigator';
 import { StoresProvider } from '~/store/context';
-import { ThemeScope } from '~/theme/ThemeScope';
+import { ThemeScope, useSystemAppearance } from '~/theme/ThemeScope';
 import { useAppFonts } from '~/theme/use-app-fonts';
 
 void SplashScreen.preventAutoHideAsync();
@@ -31,7 +30,7 @@ function Content() {
 }
 
 export function App({ devices }: { devices: Devices }) {
-  const appearance = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const appearance = useSystemAppearance();
   if (!useAppFonts()) return null;
 
   return (
@@ -45,7 +44,7 @@ export function App({ devices }: { devices: Devices }) {
                 <Content />
               </StoresProvider>
             </ErrorBoundary>
-            <Toaster position="top-center" visibleToasts={2} />
+            <ToastHost />
           </ThemeScope>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -1,6 +1,6 @@
 export { EFFECTS, getEffect, getLedlinkEffectNumber, isEffectId } from './catalogue';
 export * from './effect';
-export { describeMotion, getEffectsInCategory, getSectionLetter } from './effect-list';
+export { describeMotion, getEffectsInCategory, getSectionLetter, isArcadeCategory } from './effect-list';
 export { createEffectRenderer } from './effect-renderer';
 export { createLiveInput, getPulseIntervalMs, type LiveInput } from './live-input';
 export { searchEffects } from './search-effects';

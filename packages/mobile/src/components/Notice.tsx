@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 const KINDS = {
   error: { icon: CircleAlert, className: 'bg-tintRed', color: 'danger' },
@@ -19,6 +20,7 @@ type Props = { kind: keyof typeof KINDS; message: string; children?: ReactNode }
 /** A message in the flow of a page. `children` are its actions. */
 export function Notice({ kind, message, children }: Props) {
   const { icon, className, color } = KINDS[kind];
+  useAnnouncement(message);
   return (
     <View className={`gap-2.5 rounded-card p-3 ${className}`}>
       <View className="flex-row items-center gap-2.5">

@@ -2,7 +2,7 @@ import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { ThemeScope, useAppearance, useColors } from '~/theme/ThemeScope';
+import { getColors, ThemeScope, useSystemAppearance, type Appearance } from '~/theme/ThemeScope';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -14,6 +14,8 @@ type Props = {
   /** False leaves the screen behind undimmed, for changes that show in the preview. */
   isDimmed?: boolean;
   isDismissible?: boolean;
+  /** Overrides the system appearance. */
+  appearance?: Appearance;
   onClose: () => void;
   children: ReactNode | ((dismiss: DismissSheet) => ReactNode);
 };
@@ -23,9 +25,10 @@ function Content({ dismiss, children }: Pick<Props, 'children'> & { dismiss: Dis
 }
 
 /** A bottom sheet that is open while it is mounted. `onClose` must unmount it. */
-export function Sheet({ title, isDimmed = true, isDismissible = true, onClose, children }: Props) {
-  const appearance = useAppearance();
-  const colors = useColors();
+export function Sheet({ title, isDimmed = true, isDismissible = true, onClose, children, ...props }: Props) {
+  const systemAppearance = useSystemAppearance();
+  const { appearance = systemAppearance } = props;
+  const colors = getColors(appearance);
   const sheetRef = useRef<TrueSheet>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const isDismissing = useRef(false);
@@ -55,6 +58,7 @@ export function Sheet({ title, isDimmed = true, isDismissible = true, onClose, c
       backgroundStyle={{ backgroundColor: colors.background }}
       grabberOptions={{ color: colors.inactive }}
       accessibilityOptions={{ paneTitle: title }}
+      onBackPress={() => true}
       onDidDismiss={handleDidDismiss}
     >
       <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">

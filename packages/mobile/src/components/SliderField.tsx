@@ -15,10 +15,30 @@ type Props = {
   onChange: (value: number) => void;
 };
 
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_STEP_COUNT = 10;
+
+/** Screen readers get the whole field as one control, because the native slider takes no label. */
 export function SliderField({ icon, label, limits, value, valueText, onChange }: Props) {
   const colors = useColors();
+
+  function stepValue(direction: 1 | -1) {
+    const nextValue = value + (direction * limits.max) / ACCESSIBILITY_STEP_COUNT;
+    onChange(Math.min(limits.max, Math.max(limits.min, Math.round(nextValue))));
+  }
+
   return (
-    <View>
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuemin={limits.min}
+      aria-valuemax={limits.max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => stepValue(nativeEvent.actionName === 'increment' ? 1 : -1)}
+    >
       <View className="flex-row items-center gap-2">
         <Icon icon={icon} size={20} />
         <Text variant="label" className="flex-1">
@@ -28,24 +48,21 @@ export function SliderField({ icon, label, limits, value, valueText, onChange }:
           {valueText}
         </Text>
       </View>
-      <Slider
-        aria-label={label}
-        aria-valuemin={limits.min}
-        aria-valuemax={limits.max}
-        aria-valuenow={value}
-        aria-valuetext={valueText}
-        minimumValue={limits.min}
-        maximumValue={limits.max}
-        step={1}
-        value={value}
-        tapToSeek
-        thumbSize={28}
-        thumbTintColor={colors.accent}
-        minimumTrackTintColor={colors.foreground}
-        maximumTrackTintColor={colors.border}
-        style={{ height: 44 }}
-        onValueChange={(nextValue) => onChange(Math.round(nextValue))}
-      />
+      <View aria-hidden>
+        <Slider
+          minimumValue={limits.min}
+          maximumValue={limits.max}
+          step={1}
+          value={value}
+          tapToSeek
+          thumbSize={28}
+          thumbTintColor={colors.accent}
+          minimumTrackTintColor={colors.foreground}
+          maximumTrackTintColor={colors.border}
+          style={{ height: 44 }}
+          onValueChange={(nextValue) => onChange(Math.round(nextValue))}
+        />
+      </View>
     </View>
   );
 }

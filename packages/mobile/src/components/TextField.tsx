@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { useAppearance, useColors } from '~/theme/ThemeScope';
 import { FieldLabel } from './FieldLabel';
 import { MAX_FONT_SCALE, Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 type Props = TextInputProps & {
   label: string;
@@ -25,6 +26,7 @@ export function TextField({
   const appearance = useAppearance();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-foreground' : 'border-surface';
+  useAnnouncement(error);
 
   return (
     <View className="gap-1.5">

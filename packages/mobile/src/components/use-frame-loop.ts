@@ -19,8 +19,8 @@ export function useFrameLoop(
       requestId = requestAnimationFrame(handleRefresh);
       const timeMs = performance.now();
       if (timeMs < deadlineMs - DEADLINE_TOLERANCE_MS) return;
-      const isFrameSkipped = timeMs > deadlineMs + intervalMs;
-      deadlineMs = (isFrameSkipped ? timeMs : deadlineMs) + intervalMs;
+      // Deadlines are multiples of the interval, so that all loops update in the same refresh.
+      deadlineMs = (Math.floor((timeMs + DEADLINE_TOLERANCE_MS) / intervalMs) + 1) * intervalMs;
       handleFrame(timeMs);
     });
     return () => cancelAnimationFrame(requestId);

@@ -5,7 +5,7 @@ import Bike from 'lucide-react-native/icons/bike';
 import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
 import { useDevices } from '~/store/context';
@@ -21,8 +21,15 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Settings,
 };
 
+/** In a narrower window, equal widths would cut "Favourites" short. */
+const MIN_WINDOW_WIDTH_FOR_EQUAL_TABS = 370;
+
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { haptics } = useDevices();
+  const widthClasses =
+    useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_EQUAL_TABS
+      ? 'flex-1'
+      : 'min-w-[52px] shrink grow px-1';
   return (
     <ThemeScope
       appearance="dark"
@@ -38,7 +45,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             key={key}
             role="tab"
             aria-selected={isSelected}
-            className={`min-w-[52px] shrink grow items-center justify-center rounded-full px-1 active:opacity-70 ${isSelected ? 'bg-accent' : 'bg-tabBar'}`}
+            className={`${widthClasses} items-center justify-center rounded-full active:opacity-70 ${isSelected ? 'bg-accent' : 'bg-tabBar'}`}
             onPress={() => {
               haptics.play('selection');
               navigation.navigate(name);

@@ -10,6 +10,7 @@ import {
 import { createStore } from 'zustand/vanilla';
 import type { Environment } from './environment';
 import { onAppState, type LifecycleStore } from './lifecycle-store';
+import { mergePermission } from './permissions';
 import type { PlaybackStore } from './playback-store';
 import type { SettingsStore } from './settings-store';
 
@@ -34,13 +35,12 @@ export function createMusicStore({ devices, showToast, addCleanup }: Environment
   const frameListeners = new Set<(frame: AudioFrame) => void>();
   let musicListener: MusicListener | null = null;
 
-  const store = createStore<MusicState>((set) => ({
+  const store = createStore<MusicState>((set, get) => ({
     permission: 'undetermined',
     status: 'off',
     async startMusic() {
-      const permission = await microphone.requestPermission();
-      set({ permission });
-      if (permission === 'granted') playback.getState().selectEffect(settings.getState().musicEffectId);
+      if (get().permission !== 'granted') set({ permission: await microphone.requestPermission() });
+      if (get().permission === 'granted') playback.getState().selectEffect(settings.getState().musicEffectId);
     },
     watchAudioFrames(listener) {
       frameListeners.add(listener);
@@ -82,7 +82,8 @@ export function createMusicStore({ devices, showToast, addCleanup }: Environment
   }
 
   async function refreshPermission() {
-    const permission = await microphone.getPermission();
+    const readPermission = await microphone.getPermission();
+    const permission = mergePermission(store.getState().permission, readPermission);
     if (permission === store.getState().permission) return;
     store.setState({ permission });
     syncMicrophone();

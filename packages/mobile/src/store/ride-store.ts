@@ -8,6 +8,7 @@ import {
 import { createStore } from 'zustand/vanilla';
 import type { Environment } from './environment';
 import { onAppState, type LifecycleStore } from './lifecycle-store';
+import { mergePermission } from './permissions';
 import type { SettingsStore } from './settings-store';
 
 type State = RideState & {
@@ -26,7 +27,7 @@ export function createRideStore({ devices, addCleanup }: Environment, { settings
   const { updateSettings } = settings.getState();
   let monitor: RideMonitor | null = null;
 
-  const store = createStore<State>((set) => ({
+  const store = createStore<State>((set, get) => ({
     ...INITIAL_RIDE_STATE,
     permission: 'undetermined',
     isBikeTabOpen: false,
@@ -35,8 +36,8 @@ export function createRideStore({ devices, addCleanup }: Environment, { settings
       syncMonitor();
     },
     async setAutoBrake(isOn) {
-      if (isOn) set({ permission: await location.requestPermission() });
-      updateSettings({ autoBrake: isOn && store.getState().permission === 'granted' });
+      if (isOn && get().permission !== 'granted') set({ permission: await location.requestPermission() });
+      updateSettings({ autoBrake: isOn && get().permission === 'granted' });
       if (!isOn) set({ isAutoBraking: false });
     },
   }));
@@ -62,7 +63,8 @@ export function createRideStore({ devices, addCleanup }: Environment, { settings
   }
 
   async function refreshPermission() {
-    const permission = await location.getPermission();
+    const readPermission = await location.getPermission();
+    const permission = mergePermission(store.getState().permission, readPermission);
     store.setState({ permission });
     if (permission !== 'granted' && settings.getState().autoBrake) updateSettings({ autoBrake: false });
     syncMonitor();

@@ -70,11 +70,11 @@ export function AutoBrakeSwitch() {
   return (
     <View className="flex-1 flex-row items-center gap-2.5">
       {permission === 'denied' && <SettingsLink problem="Auto-brake needs location" />}
-      {permission === 'approximate' && <SettingsLink problem="Auto-brake needs precise location" />}
+      {permission === 'approximate' && <SettingsLink problem="Needs precise location" />}
       {(permission === 'granted' || permission === 'undetermined') && <Status isOn={isOn} />}
       <Toggle label="Auto-brake" isOn={isOn} onChange={handleChange} />
       {isPrimerOpen && (
-        <Sheet title="Auto-brake" onClose={() => setIsPrimerOpen(false)}>
+        <Sheet title="Auto-brake" appearance="dark" onClose={() => setIsPrimerOpen(false)}>
           {(dismiss) => (
             <PermissionPrimer
               icon={MapPin}

@@ -2,9 +2,6 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-/** A gloved thumb slides on a bumpy road; that must not end a hold. */
-const MAX_SLIDE_DISTANCE = 10_000;
-
 type Props = {
   label: string;
   isActive: boolean;
@@ -19,18 +16,17 @@ type Props = {
  * A screen reader cannot hold, so its activation presses the button and the next one releases it.
  */
 export function BikeButton({ label, isActive, className, onPressIn, onPressOut, children }: Props) {
+  // A pan lasts from the first finger down to the last one up. A long press would end when a palm joins the thumb.
   const gesture = useMemo(
     () =>
-      Gesture.LongPress()
+      Gesture.Pan()
         .withTestId(label)
-        .minDuration(0)
-        .maxDistance(MAX_SLIDE_DISTANCE)
-        .shouldCancelWhenOutside(false)
         .runOnJS(true)
         .onBegin(() => onPressIn())
         .onFinalize(() => onPressOut?.()),
     [label, onPressIn, onPressOut],
   );
+  const handleActivation = isActive && onPressOut ? onPressOut : onPressIn;
 
   return (
     <GestureDetector gesture={gesture}>
@@ -41,7 +37,8 @@ export function BikeButton({ label, isActive, className, onPressIn, onPressOut, 
         aria-label={label}
         aria-checked={isActive}
         accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={() => (isActive && onPressOut ? onPressOut() : onPressIn())}
+        onAccessibilityAction={() => handleActivation()}
+        onAccessibilityTap={() => handleActivation()}
         className={`min-h-20 min-w-20 items-center justify-center rounded-control border-2 ${className}`}
       >
         {children}

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
+import { useAnnouncement } from '~/components/use-announcement';
 import { useConnection, useLayouts } from '~/store/context';
 import { selectActiveLayout } from '~/store/layouts-store';
 
@@ -32,6 +33,7 @@ export function useRideWarning(): Warning | null {
 }
 
 export function RideWarning({ message, isCritical }: Warning) {
+  useAnnouncement(message);
   const color = isCritical ? 'white' : 'foreground';
   return (
     <View

@@ -1,15 +1,35 @@
 import { SILENT_AUDIO_FRAME } from '@seamlight/core';
+import Mic from 'lucide-react-native/icons/mic';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { Button } from '~/components/Button';
 import { Text } from '~/components/Text';
 import { useIsVisible } from '~/features/preview/use-is-visible';
 import { useMusic } from '~/store/context';
 import { ThemeScope } from '~/theme/ThemeScope';
 
 /** From the top of a column to its bottom. */
-const SEGMENT_COLORS = ['#FF5CA8', '#8B5CFF', '#4F8DFF', '#28B8F0', '#16D6D2', '#14E8B0', '#18F59A'];
+const SEGMENT_COLORS = [
+  '#FF5CA8',
+  '#C05CF0',
+  '#8B5CFF',
+  '#4F8DFF',
+  '#28B8F0',
+  '#16D6D2',
+  '#14E8B0',
+  '#18F59A',
+];
 const SEGMENT_PITCH = 11;
+/** A column rises at once and falls by at most this fraction per audio frame. */
+const MAX_FALL_PER_FRAME = 0.09;
+
+const STATUS_LABELS = {
+  off: 'Microphone off',
+  listening: 'Listening',
+  silent: 'Quiet. Waiting for music…',
+  interrupted: 'Microphone busy. Trying again…',
+};
 
 type ColumnProps = { bands: SharedValue<readonly number[]>; bandIndex: number };
 
@@ -37,15 +57,23 @@ function BandColumn({ bands, bandIndex }: ColumnProps) {
 }
 
 /** Levels reach the views through a shared value, so audio frames cause no render. */
-export function BandMeter({ status }: { status: string }) {
+export function BandMeter() {
+  const status = useMusic((state) => state.status);
+  const startMusic = useMusic((state) => state.startMusic);
+  const isListening = status === 'listening' || status === 'silent';
   const watchAudioFrames = useMusic((state) => state.watchAudioFrames);
   const isVisible = useIsVisible();
   const bands = useSharedValue(SILENT_AUDIO_FRAME.bands);
 
   useEffect(() => {
-    bands.set(SILENT_AUDIO_FRAME.bands);
-    return isVisible ? watchAudioFrames((frame) => bands.set([...frame.bands])) : undefined;
-  }, [bands, isVisible, watchAudioFrames]);
+    let levels = SILENT_AUDIO_FRAME.bands;
+    bands.set(levels);
+    if (!isVisible || !isListening) return;
+    return watchAudioFrames((frame) => {
+      levels = frame.bands.map((level, index) => Math.max(level, levels[index] - MAX_FALL_PER_FRAME));
+      bands.set(levels);
+    });
+  }, [bands, isVisible, isListening, watchAudioFrames]);
 
   return (
     <ThemeScope appearance="dark" className="rounded-control bg-previewBackground px-4 pb-2 pt-3.5">
@@ -55,8 +83,13 @@ export function BandMeter({ status }: { status: string }) {
         ))}
       </View>
       <Text variant="chip" color="mutedForeground" aria-live="polite" className="text-center">
-        {status}
+        {STATUS_LABELS[status]}
       </Text>
+      {status === 'off' && (
+        <View className="absolute inset-0 items-center justify-center pb-4">
+          <Button label="Start listening" icon={Mic} onPress={startMusic} />
+        </View>
+      )}
     </ThemeScope>
   );
 }

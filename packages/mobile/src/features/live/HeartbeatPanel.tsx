@@ -24,7 +24,8 @@ export function HeartbeatPanel() {
   const [isHelpOpen, setIsHelpOpen] = useState(false);
 
   const isBluetoothUsable = availability === 'on' || availability === 'pending';
-  const isIntroVisible = isBluetoothUsable && !isRunning && search === 'idle' && sensors.length === 0;
+  const isIntroVisible =
+    isBluetoothUsable && !isRunning && sensors.length === 0 && (search === 'idle' || search === 'searching');
   const hasSensor = lastSensorId !== null;
 
   return (
@@ -39,7 +40,7 @@ export function HeartbeatPanel() {
           message="The jacket pulses with a Bluetooth chest strap or sports watch."
         />
       )}
-      {isIntroVisible && hasSensor && (
+      {isBluetoothUsable && !isRunning && hasSensor && (
         <Button label="Start heartbeat" onPress={() => selectEffect(HEARTBEAT_EFFECT_ID)} />
       )}
       {isBluetoothUsable ? <SensorList /> : <BluetoothHelp availability={availability} />}

@@ -4,8 +4,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { Platform } from 'react-native';
-import { Button } from '~/components/Button';
+import { Platform, View } from 'react-native';
 import { EmptyState } from '~/components/EmptyState';
 import { Footnote } from '~/components/Footnote';
 import { OpenSettingsButton } from '~/components/OpenSettingsButton';
@@ -18,7 +17,7 @@ import { BandMeter } from './BandMeter';
 import { RunningModeActions } from './RunningModeActions';
 
 const PRIVACY_TEXT = 'Sound is analysed live and never saved.';
-const IOS_PLAYBACK_TEXT = 'Listening stops music playing on this iPhone.';
+const IOS_PLAYBACK_TEXT = 'Listening stops this iPhone’s own music and vibration.';
 
 const PRIMER_FACTS = [
   { icon: AudioLines, text: 'The microphone picks up the beat.' },
@@ -29,21 +28,12 @@ const PRIMER_FACTS = [
   },
 ];
 
-const STATUS_LABELS = {
-  off: 'Microphone off',
-  listening: 'Listening',
-  silent: 'Quiet. Waiting for music…',
-  interrupted: 'Microphone busy. Trying again…',
-};
-
 const EFFECT_OPTIONS = [
-  { value: 'live.music', label: 'Level bars' },
-  { value: 'live.music-beat', label: 'Beat flash' },
+  { value: 'live.music', label: 'Bars' },
+  { value: 'live.music-beat', label: 'Beat' },
 ];
 
 function MusicControls() {
-  const status = useMusic((state) => state.status);
-  const startMusic = useMusic((state) => state.startMusic);
   const isRunning = usePlayback(selectIsMusicSelected);
   const { liveEffectId, selectEffect } = usePlayback((state) => state);
   const { musicEffectId, micSensitivity, updateSettings } = useSettings((state) => state);
@@ -55,13 +45,18 @@ function MusicControls() {
 
   return (
     <>
-      <BandMeter status={STATUS_LABELS[status]} />
-      {isRunning ? (
-        <RunningModeActions />
-      ) : (
-        <Button label="Start listening" icon={Mic} isSmall onPress={startMusic} />
-      )}
-      <Footnote icon={ShieldCheck}>{PRIVACY_TEXT}</Footnote>
+      <BandMeter />
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <SegmentedControl
+            label="Music effect"
+            options={EFFECT_OPTIONS}
+            value={isRunning && liveEffectId ? liveEffectId : musicEffectId}
+            onChange={changeEffect}
+          />
+        </View>
+        {isRunning && <RunningModeActions isCompact />}
+      </View>
       <SliderField
         icon={Mic}
         label="Sensitivity"
@@ -70,13 +65,7 @@ function MusicControls() {
         valueText={String(micSensitivity)}
         onChange={(value) => updateSettings({ micSensitivity: value })}
       />
-      <SegmentedControl
-        label="Music effect"
-        isLabelVisible
-        options={EFFECT_OPTIONS}
-        value={isRunning && liveEffectId ? liveEffectId : musicEffectId}
-        onChange={changeEffect}
-      />
+      <Footnote icon={ShieldCheck}>{PRIVACY_TEXT}</Footnote>
       {Platform.OS === 'ios' && <Footnote>{IOS_PLAYBACK_TEXT}</Footnote>}
     </>
   );

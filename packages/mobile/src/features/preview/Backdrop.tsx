@@ -6,7 +6,7 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 export function Backdrop({ colorHex }: { colorHex: string }) {
   const gradientId = useId();
   return (
-    <View aria-hidden className="pointer-events-none absolute -bottom-24 -left-16 -right-16 -top-24">
+    <View aria-hidden className="pointer-events-none absolute -bottom-24 -left-28 -right-28 -top-24">
       <Svg width="100%" height="100%">
         <Defs>
           <RadialGradient id={gradientId}>

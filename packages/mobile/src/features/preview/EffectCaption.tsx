@@ -1,4 +1,10 @@
-import { getEffect, isSameSelection, SAMPLE_LAYOUT, type EffectCategory } from '@seamlight/core';
+import {
+  getEffect,
+  isArcadeCategory,
+  isSameSelection,
+  SAMPLE_LAYOUT,
+  type EffectCategory,
+} from '@seamlight/core';
 import Power from 'lucide-react-native/icons/power';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Star from 'lucide-react-native/icons/star';
@@ -7,13 +13,14 @@ import { IconButton } from '~/components/IconButton';
 import { Sheet } from '~/components/Sheet';
 import { EffectSliders } from '~/features/effects/EffectSliders';
 import { SaveFavouriteSheet } from '~/features/favourites/SaveFavouriteSheet';
-import { useDevices, useFavourites, useOutput, usePlayback } from '~/store/context';
+import { selectController } from '~/store/connection-store';
+import { useConnection, useDevices, useFavourites, useOutput, usePlayback } from '~/store/context';
 import { SceneCaption } from './SceneCaption';
 import { usePreviewLayout } from './use-preview-layout';
 
 const CATEGORY_NAMES: Record<EffectCategory, string> = {
-  'arcade-console': 'Console',
-  'arcade-game': 'Game',
+  'arcade-console': 'Arcade · Console',
+  'arcade-game': 'Arcade · Game',
   theme: 'Theme',
   holiday: 'Holiday',
   basic: 'Basic',
@@ -30,15 +37,22 @@ export function EffectCaption() {
     favourites.some((other) => isSameSelection(other, selection)),
   );
   const isSample = usePreviewLayout() === SAMPLE_LAYOUT;
+  const isLegacyBuild = useConnection((state) => selectController(state)?.isLegacyBuild);
   const [openSheet, setOpenSheet] = useState<'sliders' | 'save' | null>(null);
 
   const { name, category } = getEffect(selection.effectId);
-  const poweredSubtitle = isSample ? SAMPLE_LAYOUT.name : CATEGORY_NAMES[category];
+
+  function getSubtitle(): string {
+    if (!isPowerOn) return 'Lights off';
+    if (isLegacyBuild && isArcadeCategory(category)) return 'Not on this jacket';
+    return isSample ? SAMPLE_LAYOUT.name : CATEGORY_NAMES[category];
+  }
+
   const closeSheet = () => setOpenSheet(null);
 
   return (
     <>
-      <SceneCaption title={name} subtitle={isPowerOn ? poweredSubtitle : 'Lights off'}>
+      <SceneCaption title={name} subtitle={getSubtitle()}>
         <IconButton
           icon={SlidersHorizontal}
           label="Brightness and speed"

@@ -29,8 +29,8 @@ export function JacketPreview({ wiring, renderer, backdropHex }: Props) {
 
   return (
     <Animated.View style={frameStyle}>
-      <Backdrop colorHex={backdropHex} />
       <Animated.View style={scaleStyle}>
+        <Backdrop colorHex={backdropHex} />
         <View
           accessible
           role="img"

@@ -4,7 +4,10 @@ export const ATTRIBUTE_LOCATIONS = { corner: 0, led: 1, color: 2 };
 
 const { x, y, width, height } = JACKET_VIEW_BOX;
 
-/** One quad per LED. `led` holds x, y, the radius, and 1 if lit or 0 if Dark, in view box units. */
+/**
+ * One quad per LED and pass. `led` holds x, y, the radius, and 1 if lit or 0 if Dark, in view box units.
+ * The first pass draws the glow and the LEDs that are off. The second draws those that are on over both.
+ */
 export const VERTEX_SHADER = `
 attribute vec2 corner;
 attribute vec4 led;
@@ -13,19 +16,24 @@ uniform float isGlowPass;
 varying vec2 offset;
 varying vec3 hue;
 varying float level;
-varying float isLit;
+varying vec3 offColor;
 varying float isGlow;
+
+const vec3 OFF_COLOR = vec3(0.22, 0.2, 0.35);
+const vec3 DARK_ZONE_COLOR = vec3(0.45, 0.45, 0.48);
 
 void main() {
   float peak = max(color.r, max(color.g, color.b));
+  float isOn = step(0.0001, peak * led.z);
   hue = color.rgb / max(peak, 0.001);
   // An LED's output is linear in its value and a screen's is not, so dim values are raised.
   level = pow(peak, 0.45);
-  isLit = led.w;
-  isGlow = isGlowPass;
+  offColor = mix(DARK_ZONE_COLOR, OFF_COLOR, led.w);
+  isGlow = isGlowPass * isOn;
   offset = corner;
 
-  float radius = mix(led.z * 1.4, (10.0 + led.z * 7.0) * step(0.0001, peak * led.z), isGlowPass);
+  float glowPassRadius = mix(led.z, 10.0 + led.z * 8.0, isOn);
+  float radius = mix(led.z * 1.3 * isOn, glowPassRadius, isGlowPass);
   vec2 position = (led.xy + corner * radius - vec2(${x}, ${y})) / vec2(${width}, ${height});
   gl_Position = vec4(position.x * 2.0 - 1.0, 1.0 - position.y * 2.0, 0.0, 1.0);
 }`;
@@ -36,22 +44,19 @@ precision mediump float;
 varying vec2 offset;
 varying vec3 hue;
 varying float level;
-varying float isLit;
+varying vec3 offColor;
 varying float isGlow;
-
-const vec3 OFF_COLOR = vec3(0.05, 0.045, 0.1);
-const vec3 DARK_ZONE_COLOR = vec3(0.36, 0.36, 0.4);
 
 void main() {
   float radial = length(offset);
   if (isGlow > 0.5) {
     float falloff = max(1.0 - radial, 0.0);
-    float alpha = level * (0.42 * pow(falloff, 2.2) + 0.58 * pow(falloff, 7.0));
+    float alpha = level * (0.42 * pow(falloff, 2.2) + 0.5 * pow(falloff, 7.0));
     gl_FragColor = vec4(hue * alpha, alpha);
     return;
   }
   float core = (1.0 - smoothstep(0.15, 0.62, radial)) * level * level * 0.95;
-  vec3 litColor = mix(mix(OFF_COLOR, hue, min(level * 1.15, 1.0)), vec3(1.0), core);
+  vec3 dotColor = mix(mix(offColor, hue, min(level * 1.15, 1.0)), vec3(1.0), core);
   float coverage = 1.0 - smoothstep(0.62, 0.88, radial);
-  gl_FragColor = vec4(mix(DARK_ZONE_COLOR, litColor, isLit) * coverage, coverage);
+  gl_FragColor = vec4(dotColor * coverage, coverage);
 }`;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ThemeScope, useAppearance, type Appearance } from '~/theme/ThemeScope';
+import { ThemeScope, useSystemAppearance, type Appearance } from '~/theme/ThemeScope';
+import { BottomFade } from './BottomFade';
 import { SceneContext } from './scene-context';
 import { useSceneLayout } from './use-scene-layout';
 
@@ -17,21 +18,21 @@ type Props = {
 
 /** The frame of every screen: a night scene above a rounded sheet. */
 export function SceneScreen({ header, scene, fixedJacketHeight, appearance, children }: Props) {
-  const systemAppearance = useAppearance();
+  const systemAppearance = useSystemAppearance();
+  const insets = useSafeAreaInsets();
   return (
     <SceneContext value={useSceneLayout(fixedJacketHeight)}>
-      <ThemeScope
-        appearance="dark"
-        className="flex-1 overflow-hidden bg-previewBackground"
-        style={{ paddingTop: useSafeAreaInsets().top }}
-      >
-        <View className="z-10 px-5 pt-2">{header}</View>
+      <ThemeScope appearance="dark" className="flex-1 overflow-hidden bg-previewBackground">
+        <View className="z-10 px-5 pt-2" style={{ marginTop: insets.top }}>
+          {header}
+        </View>
         {scene}
         <ThemeScope
           appearance={appearance ?? systemAppearance}
           className="mt-2.5 flex-1 overflow-hidden rounded-t-sheet bg-background"
         >
           {children}
+          <BottomFade />
         </ThemeScope>
       </ThemeScope>
     </SceneContext>

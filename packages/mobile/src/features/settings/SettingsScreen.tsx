@@ -5,6 +5,7 @@ import { LayoutsSection } from '~/features/layouts/LayoutsSection';
 import { PreviewPanel } from '~/features/preview/PreviewPanel';
 import { SceneScreen } from '~/features/scene/SceneScreen';
 import { SheetScrollView } from '~/features/scene/SheetScrollView';
+import { SheetToolbar } from '~/features/scene/SheetToolbar';
 import { TestPatternsSection } from '~/features/test-patterns/TestPatternsSection';
 import { useTestPattern } from '~/store/context';
 import { GeneralSection } from './GeneralSection';
@@ -13,13 +14,17 @@ export function SettingsScreen() {
   const isTestRunning = useTestPattern(({ test }) => test !== null && test.pattern !== 'range');
   return (
     <SceneScreen header={<ConnectionBar />} scene={isTestRunning && <PreviewPanel />}>
-      <SheetScrollView className="gap-4 pt-5">
-        <Text role="heading" variant="title">
+      <SheetToolbar>
+        <Text role="heading" variant="title" isScaleCapped>
           Settings
         </Text>
+      </SheetToolbar>
+      {/* The preview halves the sheet during a test, so the tests move to the top. */}
+      <SheetScrollView key={String(isTestRunning)} className="gap-4">
+        {isTestRunning && <TestPatternsSection />}
         <StorageNotices />
         <LayoutsSection />
-        <TestPatternsSection />
+        {!isTestRunning && <TestPatternsSection />}
         <GeneralSection />
       </SheetScrollView>
     </SceneScreen>

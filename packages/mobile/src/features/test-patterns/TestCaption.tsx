@@ -1,5 +1,5 @@
 import { describeRange, type TestOutput } from '@seamlight/core';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { Button } from '~/components/Button';
 import { SceneCaption } from '~/features/preview/SceneCaption';
 import { usePreviewLayout } from '~/features/preview/use-preview-layout';
@@ -9,7 +9,7 @@ import { TEST_NAMES } from './test-names';
 export function TestCaption({ test }: { test: TestOutput }) {
   const stopTest = useTestPattern((state) => state.stopTest);
   const layout = usePreviewLayout();
-  const stopButton = <Button label="Stop" icon={Square} isSmall onPress={stopTest} />;
+  const stopButton = <Button label="Stop" icon={CircleStop} isSmall onPress={stopTest} />;
 
   if (test.pattern === 'white') {
     return (

@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
+import { useRef } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import Animated, {
   Easing,
@@ -25,17 +26,29 @@ function UnlockButton({ onUnlock }: { onUnlock: () => void }) {
     position: 'absolute',
     transform: [{ scale: holdProgress.get() }],
   }));
+  const holdTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  // `onLongPress` is cancelled by 10 pt of drift, which no finger avoids on a dance floor.
+  function startHold() {
+    holdProgress.set(withTiming(1, HOLD_ANIMATION));
+    holdTimer.current = setTimeout(onUnlock, HOLD_DURATION_MS);
+  }
+
+  function cancelHold() {
+    holdProgress.set(withTiming(0));
+    clearTimeout(holdTimer.current);
+  }
+
   return (
     <Pressable
       role="button"
       aria-label="Unlock"
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={onUnlock}
-      delayLongPress={HOLD_DURATION_MS}
+      onAccessibilityTap={onUnlock}
       className="h-24 w-24 items-center justify-center rounded-full border-2 border-border"
-      onPressIn={() => holdProgress.set(withTiming(1, HOLD_ANIMATION))}
-      onPressOut={() => holdProgress.set(withTiming(0))}
-      onLongPress={onUnlock}
+      onPressIn={startHold}
+      onPressOut={cancelHold}
     >
       <Animated.View style={fillStyle}>
         <View className="h-24 w-24 rounded-full bg-border" />
