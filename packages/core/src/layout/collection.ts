@@ -1,7 +1,9 @@
 import { nanoid } from 'nanoid/non-secure';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { getNameError } from '../input';
 import type { LayoutContent } from './draft';
-import { MAX_LAYOUT_NAME_LENGTH, type Layout } from './layout';
+import type { Layout } from './layout';
+import { layoutNameSchema } from './schema';
 
 const COPY_SUFFIX = ' copy';
 
@@ -30,16 +32,22 @@ export function addLayout(layouts: Layout[], content: LayoutContent, now: Date):
 }
 
 export function updateLayout(layouts: Layout[], id: string, content: LayoutContent, now: Date): Layout[] {
-  return layouts.map((layout) =>
-    layout.id === id ? { ...layout, ...content, updatedAt: now.toISOString() } : layout,
+  return sortLayoutsByNewest(
+    layouts.map((layout) =>
+      layout.id === id ? { ...layout, ...content, updatedAt: now.toISOString() } : layout,
+    ),
   );
 }
 
+/** Drops graphemes from the end of `name` until the suffix fits. */
+function createCopyName(name: string): string {
+  const copyName = (name.trimEnd() + COPY_SUFFIX).trimStart();
+  if (!getNameError(layoutNameSchema, copyName)) return copyName;
+  return createCopyName([...splitGraphemes(name)].slice(0, -1).join(''));
+}
+
 export function duplicateLayout(layouts: Layout[], original: Layout, now: Date): Layout[] {
-  const baseName = [...splitGraphemes(original.name)]
-    .slice(0, MAX_LAYOUT_NAME_LENGTH - COPY_SUFFIX.length)
-    .join('');
-  const name = baseName.trimEnd() + COPY_SUFFIX;
+  const name = createCopyName(original.name);
   return [{ ...original, id: nanoid(), name, isActive: false, updatedAt: now.toISOString() }, ...layouts];
 }
 

@@ -71,7 +71,7 @@ function parseZoneDraft(draft: ZoneDraft): { zone: Zone; errors: ZoneFieldErrors
 }
 
 /** Returns the index after the last LED of any zone. */
-export function getZonesEnd(zones: Zone[]): number {
+function getZonesEnd(zones: Zone[]): number {
   return Math.max(0, ...zones.map(({ start, count }) => start + count));
 }
 

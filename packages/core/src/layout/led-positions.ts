@@ -38,16 +38,6 @@ const CURVES = {
   hem: [[110, 232], [143, 233], [177, 233], [210, 232]],
 } satisfies Record<string, Curve>;
 
-const PART_CURVES: Record<Part, Curve> = {
-  leftSleeve: CURVES.sleeve,
-  rightSleeve: mapCurve(CURVES.sleeve, mirrorPoint),
-  leftFront: CURVES.front,
-  rightFront: mapCurve(CURVES.front, mirrorPoint),
-  back: mapCurve(CURVES.spine, movePointToRearView),
-  collar: CURVES.collar,
-  other: CURVES.hem,
-};
-
 function getCurvePoint([start, startControl, endControl, end]: Curve, t: number): Point {
   const u = 1 - t;
   const getCoordinate = (axis: 0 | 1) =>
@@ -72,8 +62,18 @@ function flattenCurve(curve: Curve) {
   return { lines, length };
 }
 
+const PART_POLYLINES: Record<Part, ReturnType<typeof flattenCurve>> = {
+  leftSleeve: flattenCurve(CURVES.sleeve),
+  rightSleeve: flattenCurve(mapCurve(CURVES.sleeve, mirrorPoint)),
+  leftFront: flattenCurve(CURVES.front),
+  rightFront: flattenCurve(mapCurve(CURVES.front, mirrorPoint)),
+  back: flattenCurve(mapCurve(CURVES.spine, movePointToRearView)),
+  collar: flattenCurve(CURVES.collar),
+  other: flattenCurve(CURVES.hem),
+};
+
 function getZonePositions(zone: Zone, lateralOffset: number): LedPosition[] {
-  const { lines, length } = flattenCurve(PART_CURVES[zone.part]);
+  const { lines, length } = PART_POLYLINES[zone.part];
   const spacing = length / zone.count;
   const radius = Math.max(MIN_DOT_RADIUS, Math.min(MAX_DOT_RADIUS, spacing * DOT_RADIUS_PER_SPACING));
   let lineIndex = 0;

@@ -4,7 +4,6 @@ import {
   COLOR_ORDERS,
   MAX_LAYOUT_NAME_LENGTH,
   MAX_LED_COUNT,
-  MAX_ZONE_COUNT,
   PARTS,
   STRIP_TYPES,
   type Layout,
@@ -36,7 +35,7 @@ export const layoutSchema: z.ZodType<Layout> = z
     stripType: z.enum(STRIP_TYPES),
     colorOrder: z.enum(COLOR_ORDERS),
     totalLeds: ledCountSchema,
-    zones: z.array(zoneSchema).max(MAX_ZONE_COUNT),
+    zones: z.array(zoneSchema),
     isActive: z.boolean(),
     updatedAt: z.iso.datetime(),
   })

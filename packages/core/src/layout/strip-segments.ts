@@ -1,4 +1,3 @@
-import { getZonesEnd } from './draft';
 import type { LedRange, Wiring } from './layout';
 
 export type StripSegment =
@@ -8,10 +7,10 @@ export type StripSegment =
 
 /** Divides the strip, and any zone past its end, into ranges of LEDs that belong to the same zones. */
 export function getStripSegments({ totalLeds, zones }: Wiring): StripSegment[] {
-  const zoneBoundaries = zones.flatMap(({ start, count }) => [start, start + count]);
-  const boundaries = [...new Set([0, totalLeds, getZonesEnd(zones), ...zoneBoundaries])].sort(
-    (first, second) => first - second,
-  );
+  const zoneBoundaries = zones
+    .filter(({ count }) => count > 0)
+    .flatMap(({ start, count }) => [start, start + count]);
+  const boundaries = [...new Set([0, totalLeds, ...zoneBoundaries])].sort((first, second) => first - second);
   return boundaries.slice(1).map((end, index): StripSegment => {
     const range = { first: boundaries[index], last: end - 1 };
     if (range.first >= totalLeds) return { kind: 'overflow', range };

@@ -1,4 +1,11 @@
-import { getZoneRange, sortZonesByStart, type LedRange, type Wiring, type Zone } from './layout';
+import {
+  getZoneRange,
+  MAX_ZONE_COUNT,
+  sortZonesByStart,
+  type LedRange,
+  type Wiring,
+  type Zone,
+} from './layout';
 
 export type WiringError = { message: string; zoneIds: string[] };
 
@@ -40,12 +47,16 @@ function findOverflows(zones: Zone[], totalLeds: number): WiringError[] {
     }));
 }
 
+function getZoneListMessage(zones: Zone[]): string | null {
+  if (zones.length === 0) return 'Add at least one zone.';
+  if (zones.length > MAX_ZONE_COUNT) return `Use ${MAX_ZONE_COUNT} zones or fewer.`;
+  return zones.some(({ lit }) => lit) ? null : 'At least one zone must be lit.';
+}
+
 /** Checks the rules that span several fields. Zones with a `count` of 0 have no range to check. */
 export function findWiringErrors({ totalLeds, zones }: Wiring): WiringError[] {
   const zonesWithRange = zones.filter(({ count }) => count > 0);
   const errors = [...findOverlaps(zonesWithRange), ...findOverflows(zonesWithRange, totalLeds)];
-  if (zones.length === 0) errors.push({ message: 'Add at least one zone.', zoneIds: [] });
-  else if (!zones.some(({ lit }) => lit))
-    errors.push({ message: 'At least one zone must be lit.', zoneIds: [] });
-  return errors;
+  const message = getZoneListMessage(zones);
+  return message ? [...errors, { message, zoneIds: [] }] : errors;
 }
