@@ -1,4 +1,4 @@
-import { getEffect } from './catalogue';
+import { getEffectDefinition } from './catalogue';
 import type { EffectSelection } from './effect';
 
 /**
@@ -12,7 +12,7 @@ export function createEffectClock() {
   return function getEffectTime(nowMs: number, { effectId, speed }: EffectSelection): number {
     offsetMs = ((nowMs + offsetMs) * (lastSpeed ?? speed)) / speed - nowMs;
     lastSpeed = speed;
-    // Live effects compare `timeMs` with the time of their input.
-    return getEffect(effectId).category === 'live' ? nowMs : nowMs + offsetMs;
+    // For these the offset would itself be a jump, and live effects compare `timeMs` with their input's time.
+    return getEffectDefinition(effectId).ignoresSpeed ? nowMs : nowMs + offsetMs;
   };
 }
