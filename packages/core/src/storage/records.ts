@@ -42,20 +42,36 @@ export async function loadRecords(storage: KeyValueStorage): Promise<StoredRecor
   const entries = await storage.readAll();
   const invalidKeys: string[] = [];
 
-  function decodeEntries<Record>(schema: z.ZodType<Record>, keyPrefix: string): Record[] {
-    return entries
-      .filter(([key]) => key.startsWith(keyPrefix))
-      .flatMap(([key, value]) => {
-        const record = decodeRecord(schema, value);
-        if (record === null) invalidKeys.push(key);
-        return record ?? [];
-      });
+  function decodeSettings(): Settings | null {
+    const entry = entries.find(([key]) => key === SETTINGS_KEY);
+    if (!entry) return null;
+    const settings = decodeRecord(settingsSchema, entry[1]);
+    if (!settings) invalidKeys.push(SETTINGS_KEY);
+    return settings;
+  }
+
+  function decodeCollection<Record extends { id: string }>(
+    name: CollectionName,
+    schema: z.ZodType<Record>,
+  ): Record[] {
+    const keyPrefix = getRecordKey(name, '');
+    const collectionEntries = entries.filter(([key]) => key.startsWith(keyPrefix));
+    if (collectionEntries.length === 0) return [];
+    // Validation dominates start-up with many records, and a compiled schema is several times faster.
+    const compiledSchema = z.compile(schema);
+    return collectionEntries.flatMap(([key, value]) => {
+      const record = decodeRecord(compiledSchema, value);
+      // Writes address a record by its id, so one under another key could never be changed or deleted.
+      if (record && getRecordKey(name, record.id) === key) return [record];
+      invalidKeys.push(key);
+      return [];
+    });
   }
 
   return {
-    settings: decodeEntries(settingsSchema, SETTINGS_KEY).at(0) ?? null,
-    layouts: decodeEntries(layoutSchema, getRecordKey('layout', '')),
-    favourites: decodeEntries(favouriteSchema, getRecordKey('favourite', '')),
+    settings: decodeSettings(),
+    layouts: decodeCollection('layout', layoutSchema),
+    favourites: decodeCollection('favourite', favouriteSchema),
     invalidKeys,
   };
 }

@@ -91,8 +91,10 @@ export function createStorageStore(
     invalidKeys: [],
     async load() {
       const records = await loadRecords(devices.storage).catch(() => null);
+      const wereSettingsWithheld = get().hasReadFailure;
       if (records) applyRecords(records);
       set({ hasReadFailure: records === null, invalidKeys: records?.invalidKeys ?? [] });
+      if (wereSettingsWithheld) writeSettings();
     },
     retryWrites() {
       set({ hasWriteFailure: false });
