@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { createContext, useEffect, useRef, useState, type RefObject } from 'react';
+import { createContext, useCallback, useEffect, useRef, useState, type Ref } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSheetScrollProps } from './use-sheet-scroll-props';
 
@@ -8,29 +8,28 @@ export const VisibleKeysContext = createContext<ReadonlySet<string> | null>(null
 
 const VIEWABILITY_CONFIG = { minimumViewTime: 0, itemVisiblePercentThreshold: 1 };
 
-type Props<Item extends { id: string }> = FlashListProps<Item> & {
-  ref?: RefObject<FlashListRef<Item> | null>;
-};
+type Props<Item extends { id: string }> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
-export function SheetList<Item extends { id: string }>({
-  ref,
-  contentContainerStyle,
-  ...listProps
-}: Props<Item>) {
-  const ownRef = useRef<FlashListRef<Item>>(null);
-  const listRef = ref ?? ownRef;
+export function SheetList<Item extends { id: string }>({ contentContainerStyle, ...listProps }: Props<Item>) {
+  const { data } = listProps;
   const scrollProps = useSheetScrollProps();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const [visibleKeys] = useState(() => new Set<string>());
+  const visibleIndices = useRef<number[]>([]);
   const paddingBottom = Math.max(scrollProps.contentContainerStyle.paddingBottom, keyboardHeight);
 
+  const updateVisibleKeys = useCallback(() => {
+    visibleKeys.clear();
+    for (const index of visibleIndices.current) if (data?.[index]) visibleKeys.add(data[index].id);
+  }, [data, visibleKeys]);
+
   // The list reports a change of visible indices only, and new data puts other keys at the same indices.
-  useEffect(() => listRef.current?.recomputeViewableItems(), [listRef, listProps.data]);
+  // Its `recomputeViewableItems` is no remedy: that throws once the data has become shorter.
+  useEffect(updateVisibleKeys, [updateVisibleKeys]);
 
   return (
     <VisibleKeysContext value={visibleKeys}>
       <FlashList
-        ref={listRef}
         {...scrollProps}
         keyExtractor={({ id }) => id}
         keyboardDismissMode="on-drag"
@@ -38,8 +37,8 @@ export function SheetList<Item extends { id: string }>({
         contentContainerStyle={[contentContainerStyle, { paddingBottom }]}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems }) => {
-          visibleKeys.clear();
-          for (const { key } of viewableItems) visibleKeys.add(key);
+          visibleIndices.current = viewableItems.flatMap(({ index }) => index ?? []);
+          updateVisibleKeys();
         }}
         {...listProps}
       />
