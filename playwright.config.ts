@@ -18,6 +18,8 @@ export default defineConfig({
   testDir: 'tests/e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // Some states last only seconds, and a busy machine can miss them.
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

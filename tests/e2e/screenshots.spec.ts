@@ -1,12 +1,11 @@
 import { test } from '@playwright/test';
 import { SCREEN_STATES } from './states';
-import { launchScenario } from './support/app';
+import { launchScenario, waitForTransitions } from './support/app';
 
 const PHONES = [
   { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 ];
-const TRANSITION_DURATION_MS = 700;
 
 for (const { viewport, insets } of PHONES) {
   const size = `${viewport.width}x${viewport.height}`;
@@ -23,7 +22,7 @@ for (const { viewport, insets } of PHONES) {
 
         for (const colorScheme of ['light', 'dark'] as const) {
           await page.emulateMedia({ colorScheme });
-          await page.waitForTimeout(TRANSITION_DURATION_MS);
+          await waitForTransitions(page);
           await page.screenshot({ path: `screenshots/${size}-${colorScheme}/${name}.png` });
         }
       });

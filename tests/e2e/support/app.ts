@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import type { ScenarioName } from '../../../dev/scenarios';
 
+const TRANSITION_DURATION_MS = 700;
+
 export async function launchScenario(page: Page, scenario: ScenarioName) {
   await page.goto(`/?scenario=${scenario}&panel=off`);
 }
@@ -20,6 +22,10 @@ export async function waitForText(page: Page, text: string | RegExp) {
 
 export async function waitForConnection(page: Page) {
   await waitForText(page, /^Connected: /);
+}
+
+export async function waitForTransitions(page: Page) {
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
 }
 
 export async function openTab(page: Page, name: string) {

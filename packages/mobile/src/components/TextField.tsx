@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { useAppearance, useColors } from '~/theme/ThemeScope';
+import { useAppearance } from '~/theme/ThemeScope';
 import { FieldLabel } from './FieldLabel';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { useAnnouncement } from './use-announcement';
@@ -22,7 +22,6 @@ export function TextField({
   className = '',
   ...inputProps
 }: Props) {
-  const colors = useColors();
   const appearance = useAppearance();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-foreground' : 'border-surface';
@@ -39,10 +38,9 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.mutedForeground}
           keyboardAppearance={appearance}
           returnKeyType="done"
-          className={`min-h-11 min-w-0 flex-1 py-0 font-extrabold text-[16px] text-foreground outline-none ${leading ? '' : 'px-3.5'} ${className}`}
+          className={`min-h-11 min-w-0 flex-1 py-0 font-extrabold text-[16px] text-foreground outline-none placeholder:text-mutedForeground ${leading ? '' : 'px-3.5'} ${className}`}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}

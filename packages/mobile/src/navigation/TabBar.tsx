@@ -5,11 +5,12 @@ import Bike from 'lucide-react-native/icons/bike';
 import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { Pressable } from 'react-native';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
 import { useDevices } from '~/store/context';
 import { ThemeScope } from '~/theme/ThemeScope';
+import { useIsNarrowWindow } from '~/theme/use-window-size';
 import type { TabParamList } from './routes';
 import { TAB_BAR_HEIGHT, useTabBarMargin } from './use-bottom-inset';
 
@@ -21,15 +22,10 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Settings,
 };
 
-/** In a narrower window, equal widths would cut "Favourites" short. */
-const MIN_WINDOW_WIDTH_FOR_EQUAL_TABS = 370;
-
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { haptics } = useDevices();
-  const widthClasses =
-    useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_EQUAL_TABS
-      ? 'flex-1'
-      : 'min-w-[52px] shrink grow px-1';
+  // In a narrow window, equal widths would cut the longest name short.
+  const widthClasses = useIsNarrowWindow() ? 'min-w-[52px] shrink grow px-1' : 'flex-1';
   return (
     <ThemeScope
       appearance="dark"

@@ -44,7 +44,7 @@ export function createStorageStore(
   const writeQueue = createWriteQueue(devices.storage, (hasWriteFailure) => {
     if (hasWriteFailure && !store.getState().hasWriteFailure) {
       showToast({
-        message: 'Couldn’t save your changes on this phone.',
+        message: 'Couldn’t save your changes.',
         action: { label: 'Try again', onPress: store.getState().retryWrites },
       });
     }

@@ -4,13 +4,14 @@ import { Pressable, View } from 'react-native';
 import ColorPicker, { Panel3 } from 'reanimated-color-picker';
 import { TextField } from '~/components/TextField';
 import { usePlayback, useSettings } from '~/store/context';
+import { useIsNarrowWindow } from '~/theme/use-window-size';
 
 const WHEEL_SIZE = 132;
 const PRESETS = [
+  { name: 'White', colorHex: '#FFFFFF' },
   { name: 'Red', colorHex: '#FF0000' },
   { name: 'Green', colorHex: '#00FF40' },
   { name: 'Blue', colorHex: '#0060FF' },
-  { name: 'White', colorHex: '#FFFFFF' },
 ];
 
 /** The hue wheel, the hex field and a few presets, all for the one color in the settings. */
@@ -21,6 +22,7 @@ export function ColorField() {
   const [typed, setTyped] = useState<{ text: string; colorHex: string } | null>(null);
   // The wheel animates to each new `value`, so it must not be given the colors of its own drag.
   const [colorAtDragStart, setColorAtDragStart] = useState<string | null>(null);
+  const presets = useIsNarrowWindow() ? PRESETS.slice(0, -1) : PRESETS;
   const text = typed?.colorHex === colorHex ? typed.text : colorHex;
 
   function changeText(nextText: string) {
@@ -65,8 +67,8 @@ export function ColorField() {
           autoCorrect={false}
           onChangeText={changeText}
         />
-        <View className="flex-row flex-wrap justify-between">
-          {PRESETS.map((preset) => (
+        <View className="flex-row justify-between">
+          {presets.map((preset) => (
             <Pressable
               key={preset.name}
               role="button"

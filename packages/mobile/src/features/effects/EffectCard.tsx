@@ -1,7 +1,8 @@
 import type { Effect } from '@seamlight/core';
+import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
+import { Icon } from '~/components/Icon';
 import { OutlinedPressable } from '~/components/OutlinedPressable';
-import { SelectionMark } from '~/components/SelectionMark';
 import { Text } from '~/components/Text';
 import { getCardTint, TINT_CLASSES } from '~/theme/tints';
 import { Thumbnail } from './Thumbnail';
@@ -25,11 +26,13 @@ export function EffectCard({ effect, cardIndex, isSmall }: Props) {
           {effect.name}
         </Text>
       ) : (
-        <View className="min-h-7 flex-row items-center gap-1 pl-1.5">
-          <Text variant="label" className="flex-1">
-            {effect.name}
-          </Text>
-          {isSelected && <SelectionMark />}
+        <Text variant="label" className="px-1.5 py-0.5">
+          {effect.name}
+        </Text>
+      )}
+      {isSelected && !isSmall && (
+        <View className="absolute right-0 top-0 rounded-full border-2 border-foreground bg-accent p-[3px]">
+          <Icon icon={Check} size={14} color="onAccent" />
         </View>
       )}
     </OutlinedPressable>

@@ -9,7 +9,7 @@ export function NoLayoutPrompt() {
   const navigation = useNavigation();
   const updateSettings = useSettings((state) => state.updateSettings);
   return (
-    <View className="absolute inset-0 items-center justify-center gap-2 overflow-hidden">
+    <View className="absolute inset-0 items-center justify-center gap-1.5 overflow-hidden">
       <Text variant="label" isScaleCapped>
         No layout, so no LEDs to show
       </Text>

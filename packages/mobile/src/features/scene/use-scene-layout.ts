@@ -4,9 +4,10 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MAX_JACKET_HEIGHT = 216;
-const COMPACT_JACKET_HEIGHT = 96;
+const MIN_COMPACT_JACKET_HEIGHT = 64;
+const MAX_COMPACT_JACKET_HEIGHT = 96;
 /** The header and the caption, which share the upper half of the screen with the jacket. */
-const SCENE_CHROME_HEIGHT = 152;
+const SCENE_CHROME_HEIGHT = 160;
 const MIN_WINDOW_HEIGHT_FOR_JACKET_WITH_KEYBOARD = 800;
 const SHRINK_SCROLL_OFFSET = 24;
 
@@ -19,10 +20,13 @@ export function useSceneLayout(fixedJacketHeight?: number) {
 
   const availableHeight = Math.round(windowHeight / 2 - insets.top - SCENE_CHROME_HEIGHT);
   const fullJacketHeight =
-    fixedJacketHeight ?? Math.min(MAX_JACKET_HEIGHT, Math.max(COMPACT_JACKET_HEIGHT, availableHeight));
-  const keyboardJacketHeight =
-    windowHeight >= MIN_WINDOW_HEIGHT_FOR_JACKET_WITH_KEYBOARD ? COMPACT_JACKET_HEIGHT : 0;
-  const scrollJacketHeight = isScrolled ? COMPACT_JACKET_HEIGHT : fullJacketHeight;
+    fixedJacketHeight ?? Math.min(MAX_JACKET_HEIGHT, Math.max(MAX_COMPACT_JACKET_HEIGHT, availableHeight));
+  const compactHeight = Math.min(
+    MAX_COMPACT_JACKET_HEIGHT,
+    Math.max(MIN_COMPACT_JACKET_HEIGHT, fullJacketHeight / 2),
+  );
+  const keyboardJacketHeight = windowHeight >= MIN_WINDOW_HEIGHT_FOR_JACKET_WITH_KEYBOARD ? compactHeight : 0;
+  const scrollJacketHeight = isScrolled ? compactHeight : fullJacketHeight;
   const jacketHeight = isKeyboardVisible ? keyboardJacketHeight : scrollJacketHeight;
 
   const handleScroll = useCallback(
@@ -31,11 +35,11 @@ export function useSceneLayout(fixedJacketHeight?: number) {
     }: NativeSyntheticEvent<NativeScrollEvent>) => {
       // Content that would fit in the taller sheet would scroll back to the top and expand the jacket again.
       const overflow = contentSize.height - layoutMeasurement.height;
-      const canShrink = overflow > fullJacketHeight - COMPACT_JACKET_HEIGHT + SHRINK_SCROLL_OFFSET;
+      const canShrink = overflow > fullJacketHeight - compactHeight + SHRINK_SCROLL_OFFSET;
       if (contentOffset.y <= 0) setIsScrolled(false);
       else if (contentOffset.y > SHRINK_SCROLL_OFFSET && canShrink) setIsScrolled(true);
     },
-    [fullJacketHeight],
+    [fullJacketHeight, compactHeight],
   );
   const expandJacket = useCallback(() => setIsScrolled(false), []);
 

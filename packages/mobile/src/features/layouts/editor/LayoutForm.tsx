@@ -35,8 +35,8 @@ export function LayoutForm({ editor, hasSaveFailed }: { editor: LayoutEditor; ha
   const errorMessages = draft.zones.length > 0 || hasSaveFailed ? getErrorMessages(parsed) : [];
   return (
     <>
-      <View className="flex-row gap-2.5">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap gap-2.5">
+        <View className="grow-[9] basis-44">
           <TextField
             label="Layout name"
             value={draft.name}
@@ -44,7 +44,7 @@ export function LayoutForm({ editor, hasSaveFailed }: { editor: LayoutEditor; ha
             onChangeText={(name) => updateDraft({ name })}
           />
         </View>
-        <View className="w-[148px]">
+        <View className="grow basis-[148px]">
           <NumberField
             label="Total LEDs"
             text={draft.totalLeds}
