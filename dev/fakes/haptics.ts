@@ -1,6 +1,6 @@
 import type { Haptic, Haptics } from '~/devices/devices';
 
-export type FakeHaptics = Haptics & { played: Haptic[] };
+type FakeHaptics = Haptics & { played: Haptic[] };
 
 export function createFakeHaptics(): FakeHaptics {
   const played: Haptic[] = [];

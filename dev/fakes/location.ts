@@ -5,9 +5,9 @@ const OPEN_SKY_ACCURACY_M = 5;
 const APPROXIMATE_ACCURACY_M = 2000;
 
 /** `accuracyM` defaults to `OPEN_SKY_ACCURACY_M`, and `timestampMs` to the time of delivery. */
-export type LocationStep = Pick<LocationSample, 'speedMps'> & Partial<LocationSample>;
+type LocationStep = Pick<LocationSample, 'speedMps'> & Partial<LocationSample>;
 
-export type FakeLocation = LocationProvider & {
+type FakeLocation = LocationProvider & {
   setPermission(permission: LocationPermission): void;
   /** Sets what the user chooses in the system prompt, which appears while the permission is undetermined. */
   setPermissionAnswer(answer: LocationPermission): void;

@@ -11,7 +11,7 @@ const CHORDS_HZ = [
   [392, 493.88, 587.33, 1174.7],
 ];
 
-export type FakeMicrophone = Microphone & {
+type FakeMicrophone = Microphone & {
   setPermission(permission: MicrophonePermission): void;
   /** Sets what the user chooses in the system prompt, which appears while the permission is undetermined. */
   setPermissionAnswer(answer: MicrophonePermission): void;

@@ -1,6 +1,6 @@
 import type { AppState, System } from '~/devices/devices';
 
-export type FakeSystem = System & {
+type FakeSystem = System & {
   state: { regionCode: string | null; isKeptAwake: boolean; settingsOpenCount: number };
   setAppState(appState: AppState): void;
 };

@@ -17,7 +17,7 @@ type ResourceCounts = {
   pendingWrites: number;
 };
 
-export type FakeBluetooth = BleTransport & {
+type FakeBluetooth = BleTransport & {
   getAvailability(): BluetoothAvailability;
   /** Anything but `on` ends the scan, the connection attempts and the links. */
   setAvailability(availability: BluetoothAvailability): void;

@@ -29,7 +29,7 @@ type JsonLayout = {
   zones: { part: string; start: number; count: number; reversed: boolean; lit: boolean }[];
 };
 
-export type FakeJsonController = FakeController<string | null, JsonLayout | null>;
+type FakeJsonController = FakeController<string | null, JsonLayout | null>;
 
 /** A `firmwareVersion` of null leaves out the Device Information service. */
 export function createFakeJsonController({

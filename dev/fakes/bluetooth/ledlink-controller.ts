@@ -20,7 +20,7 @@ const LAST_LEGACY_EFFECT_NUMBER = 30;
 const STATUS_POLL_INTERVAL_MS = 100;
 const STATUS_REPEAT_INTERVAL_MS = 5000;
 
-export type FakeLedlinkController = FakeController<number, readonly LedlinkSegment[]>;
+type FakeLedlinkController = FakeController<number, readonly LedlinkSegment[]>;
 
 /** With `isLegacyBuild` there is no layout characteristic, and arcade effects are ignored. */
 export function createFakeLedlinkController({

@@ -7,7 +7,7 @@ import {
 } from './ledlink/segments';
 import type { ControllerInfo } from './link-types';
 
-export type LayoutLimitation = { isBlocking: boolean; message: string };
+type LayoutLimitation = { isBlocking: boolean; message: string };
 
 /** Two fronts often differ by an LED or two, which nobody sees. */
 const NOTICEABLE_LENGTH_RATIO = 0.9;

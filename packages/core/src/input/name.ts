@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
-export type NameSchema = z.ZodType<string, string>;
+type NameSchema = z.ZodType<string, string>;
 
 /** The longest emoji has 15 UTF-16 code units. Combining marks can make one grapheme any length. */
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;

@@ -1,6 +1,6 @@
 export type NumberLimits = { min: number; max: number };
 
-export type ParsedNumber = { value: number; error?: undefined } | { value?: undefined; error: string };
+type ParsedNumber = { value: number; error?: undefined } | { value?: undefined; error: string };
 
 const DIGITS_WITH_THOUSANDS_SEPARATORS = /^[1-9]\d{0,2}([,\s]\d{3})+$/;
 /** Arabic-Indic, Persian and full-width digits, which keypads type. Each range starts at a multiple of 16. */

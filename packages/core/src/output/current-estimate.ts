@@ -15,7 +15,7 @@ const STRIP_VOLTS = 5;
 /** Assumed for the boost converter of a power bank. */
 const CONVERSION_EFFICIENCY = 0.85;
 
-export type CurrentEstimate = {
+type CurrentEstimate = {
   /** After the controller has dimmed each frame to its limit. */
   averageMa: number;
   /** The demand of the brightest frame, before the limit. */

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from './key-value-storage';
 
-export type WriteQueue = {
+type WriteQueue = {
   /** A `value` of null removes `key`. A newer value replaces a pending one. */
   enqueue(key: string, value: string | null): void;
   /** Attempts every pending write, failed ones included. */

@@ -1,6 +1,6 @@
 import { getEffectsInCategory, getSectionLetter, searchEffects, type Effect } from '@seamlight/core';
 
-export const ARCADE_GROUPS = [
+const ARCADE_GROUPS = [
   { name: 'Consoles', effects: getEffectsInCategory('arcade-console') },
   { name: 'Games', effects: getEffectsInCategory('arcade-game') },
 ];
