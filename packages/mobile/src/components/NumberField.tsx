@@ -3,6 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDevices } from '~/store/context';
 import { IconButton } from './IconButton';
+import { CAPPED_FONT_SCALE } from './Text';
 import { TextField } from './TextField';
 
 type Props = {
@@ -31,6 +32,7 @@ export function NumberField({ label, text, limits, error, onChangeText }: Props)
       error={error}
       inputMode="numeric"
       selectTextOnFocus
+      maxFontSizeMultiplier={CAPPED_FONT_SCALE}
       className="text-center"
       onChangeText={onChangeText}
       leading={

@@ -11,6 +11,7 @@ export type DismissSheet = (nextAction?: () => void) => void;
 
 type Props = {
   title: string;
+  subtitle?: string;
   /** False leaves the screen behind undimmed, for changes that show in the preview. */
   isDimmed?: boolean;
   isDismissible?: boolean;
@@ -25,7 +26,15 @@ function Content({ dismiss, children }: Pick<Props, 'children'> & { dismiss: Dis
 }
 
 /** A bottom sheet that is open while it is mounted. `onClose` must unmount it. */
-export function Sheet({ title, isDimmed = true, isDismissible = true, onClose, children, ...props }: Props) {
+export function Sheet({
+  title,
+  subtitle,
+  isDimmed = true,
+  isDismissible = true,
+  onClose,
+  children,
+  ...props
+}: Props) {
   const systemAppearance = useSystemAppearance();
   const { appearance = systemAppearance } = props;
   const colors = getColors(appearance);
@@ -64,9 +73,12 @@ export function Sheet({ title, isDimmed = true, isDismissible = true, onClose, c
       <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <ThemeScope appearance={appearance} className="gap-4 p-5 pt-6">
           <View className="min-h-11 flex-row items-center gap-3">
-            <Text role="heading" variant="heading" className="flex-1">
-              {title}
-            </Text>
+            <View className="flex-1">
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {subtitle && <Text color="mutedForeground">{subtitle}</Text>}
+            </View>
             {isDismissible && <IconButton icon={X} label="Close" onPress={() => dismiss()} />}
           </View>
           <Content dismiss={dismiss}>{children}</Content>

@@ -28,7 +28,7 @@ export type TextColor = keyof typeof COLOR_CLASSES;
 
 export const MAX_FONT_SCALE = 2;
 /** For text in controls of a fixed size, such as the tab bar and the Bike tab. */
-const CAPPED_FONT_SCALE = 1.2;
+export const CAPPED_FONT_SCALE = 1.2;
 
 type Props = TextProps & {
   variant?: keyof typeof VARIANT_CLASSES;

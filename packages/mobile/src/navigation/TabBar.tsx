@@ -25,7 +25,7 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { haptics } = useDevices();
   // In a narrow window, equal widths would cut the longest name short.
-  const widthClasses = useIsNarrowWindow() ? 'min-w-[52px] shrink grow px-1' : 'flex-1';
+  const widthClasses = useIsNarrowWindow() ? 'min-w-[52px] shrink grow' : 'flex-1';
   return (
     <ThemeScope
       appearance="dark"
@@ -41,7 +41,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             key={key}
             role="tab"
             aria-selected={isSelected}
-            className={`${widthClasses} items-center justify-center rounded-full active:opacity-70 ${isSelected ? 'bg-accent' : 'bg-tabBar'}`}
+            className={`${widthClasses} items-center justify-center rounded-full px-1 active:opacity-70 ${isSelected ? 'bg-accent' : 'bg-tabBar'}`}
             onPress={() => {
               haptics.play('selection');
               navigation.navigate(name);

@@ -27,7 +27,9 @@ export function AboutScreen() {
             style={{ width: 64, height: 64, borderRadius: 16 }}
           />
           <View className="flex-1">
-            <Text variant="title">Seamlight</Text>
+            <Text variant="title" isScaleCapped>
+              Seamlight
+            </Text>
             <Text color="mutedForeground">Version {version}</Text>
           </View>
         </View>

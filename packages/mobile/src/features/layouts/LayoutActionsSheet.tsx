@@ -8,7 +8,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { Row } from '~/components/Row';
 import { RowGroup } from '~/components/RowGroup';
 import { Sheet } from '~/components/Sheet';
-import { Text } from '~/components/Text';
 import { useLayouts } from '~/store/context';
 import { describeWiring } from './layout-text';
 
@@ -22,32 +21,31 @@ export function LayoutActionsSheet({ layout, onSend, onDelete, onClose }: Props)
     navigation.navigate('LayoutEditor', { layoutId: layout.id, initialContent: layout });
 
   return (
-    <Sheet title={layout.name} onClose={onClose}>
+    <Sheet
+      title={layout.name}
+      subtitle={`${describeWiring(layout)} · ${countLitLeds(layout)} lit`}
+      onClose={onClose}
+    >
       {(dismiss) => (
-        <>
-          <Text color="mutedForeground" className="-mt-4">
-            {describeWiring(layout)} · {countLitLeds(layout)} lit
-          </Text>
-          <RowGroup>
-            {!layout.isActive && (
-              <Row
-                icon={Check}
-                tint="green"
-                title="Set active"
-                onPress={() => dismiss(() => activateLayout(layout.id))}
-              />
-            )}
-            <Row icon={Pencil} tint="yellow" title="Edit" onPress={() => dismiss(openEditor)} />
-            <Row icon={Send} tint="blue" title="Send to controller" onPress={() => dismiss(onSend)} />
+        <RowGroup>
+          {!layout.isActive && (
             <Row
-              icon={Copy}
-              tint="purple"
-              title="Duplicate"
-              onPress={() => dismiss(() => duplicateLayout(layout))}
+              icon={Check}
+              tint="green"
+              title="Set active"
+              onPress={() => dismiss(() => activateLayout(layout.id))}
             />
-            <Row icon={Trash} tint="red" title="Delete" onPress={() => dismiss(onDelete)} />
-          </RowGroup>
-        </>
+          )}
+          <Row icon={Pencil} tint="yellow" title="Edit" onPress={() => dismiss(openEditor)} />
+          <Row icon={Send} tint="blue" title="Send to controller" onPress={() => dismiss(onSend)} />
+          <Row
+            icon={Copy}
+            tint="purple"
+            title="Duplicate"
+            onPress={() => dismiss(() => duplicateLayout(layout))}
+          />
+          <Row icon={Trash} tint="red" title="Delete" onPress={() => dismiss(onDelete)} />
+        </RowGroup>
       )}
     </Sheet>
   );

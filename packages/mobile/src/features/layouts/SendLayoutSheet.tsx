@@ -78,12 +78,14 @@ export function SendLayoutSheet({ layout, onClose }: { layout: Layout; onClose: 
   }
 
   return (
-    <Sheet title="Send to controller" isDismissible={progress === null} onClose={onClose}>
+    <Sheet
+      title="Send to controller"
+      subtitle={`${layout.name} · ${describeWiring(layout)}`}
+      isDismissible={progress === null}
+      onClose={onClose}
+    >
       {(dismiss) => (
         <>
-          <Text variant="control">
-            {layout.name} · {describeWiring(layout)}
-          </Text>
           <StripBar wiring={layout} />
           {renderStep(dismiss)}
         </>

@@ -45,10 +45,11 @@ export function BatterySheet({ onClose }: { onClose: () => void }) {
   );
 
   return (
-    <Sheet title="Battery estimate" onClose={onClose}>
-      <Text color="mutedForeground" className="-mt-4">
-        {getEffect(selection.effectId).name} at {selection.brightness}% on {layout.name}
-      </Text>
+    <Sheet
+      title="Battery estimate"
+      subtitle={`${getEffect(selection.effectId).name} at ${selection.brightness}% on ${layout.name}`}
+      onClose={onClose}
+    >
       <View className="flex-row gap-2.5">
         <Figure
           value={formatHours(estimateRuntimeHours(averageMa, powerBankMah))}
