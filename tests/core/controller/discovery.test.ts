@@ -28,6 +28,7 @@ describe('with no remembered controller', () => {
     await advanceTime(2000);
     expect(getState()).toEqual({
       status: 'choosing',
+      isManual: false,
       isScanning: true,
       controllers: [
         { id: 'stranger', name: 'ROGUE-LEDS', rssi: -40 },

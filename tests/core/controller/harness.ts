@@ -55,7 +55,11 @@ export async function waitForResult<Result>(promise: Promise<Result>): Promise<R
   return promise;
 }
 
-type HarnessOptions = { lastControllerId?: string; availability?: BluetoothAvailability };
+type HarnessOptions = {
+  lastControllerId?: string;
+  canConnectUnasked?: boolean;
+  availability?: BluetoothAvailability;
+};
 
 export type Harness = ReturnType<typeof startLink>;
 
@@ -92,6 +96,7 @@ export function startLink(peripherals: FakePeripheral[], options: HarnessOptions
     },
     scanner: createScanner(bluetooth),
     lastControllerId: options.lastControllerId ?? null,
+    canConnectUnasked: options.canConnectUnasked ?? true,
     onStateChange: (state) => states.push(state),
     onDeliveryFailure: (failure) => failures.push(failure),
   });

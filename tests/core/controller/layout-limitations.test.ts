@@ -14,6 +14,7 @@ const LEDLINK: ControllerInfo = {
   firmwareVersion: null,
   isLegacyBuild: false,
   storedLedCount: 480,
+  unlitSides: [],
   currentLimitMa: 2000,
 };
 

@@ -11,6 +11,8 @@ const COLLECTION_DURATION_MS = 1500;
 type DiscoveryOptions = {
   scanner: Scanner;
   rememberedId: string | null;
+  /** Whether a lone controller is selected when `rememberedId` is null. */
+  canConnectUnasked: boolean;
   /** The user asked for the list, so no controller is selected automatically. */
   isManual: boolean;
   onListChange(state: ConnectionState): void;
@@ -22,7 +24,7 @@ type DiscoveryOptions = {
 
 /** Runs one scan and decides which controller to use. No callback runs before it returns. */
 export function startDiscovery(options: DiscoveryOptions): Unsubscribe {
-  const { scanner, rememberedId, isManual } = options;
+  const { scanner, rememberedId, canConnectUnasked, isManual } = options;
   const timers = createTimers();
   let devices: Advertisement[] = [];
   let controllers: NearbyController[] = [];
@@ -40,11 +42,11 @@ export function startDiscovery(options: DiscoveryOptions): Unsubscribe {
 
   /** With a remembered controller absent, the only one in range is probably a stranger's. */
   function canSelectOnlyController(): boolean {
-    return phase === 'collecting' && controllers.length === 1 && rememberedId === null;
+    return phase === 'collecting' && controllers.length === 1 && rememberedId === null && canConnectUnasked;
   }
 
   function publishList() {
-    options.onListChange({ status: 'choosing', controllers, isScanning: true });
+    options.onListChange({ status: 'choosing', controllers, isScanning: true, isManual });
   }
 
   function endCollection() {
@@ -54,7 +56,9 @@ export function startDiscovery(options: DiscoveryOptions): Unsubscribe {
   }
 
   function getFinalState(): ConnectionState {
-    if (isManual || controllers.length > 0) return { status: 'choosing', controllers, isScanning: false };
+    if (isManual || controllers.length > 0) {
+      return { status: 'choosing', controllers, isScanning: false, isManual };
+    }
     const name = findOtherFirmwareName(devices);
     return name ? { status: 'incompatible', name } : { status: 'notFound' };
   }

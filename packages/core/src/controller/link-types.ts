@@ -1,5 +1,5 @@
 import type { AudioFrame } from '../audio/audio-frame';
-import type { Layout } from '../layout/layout';
+import type { Layout, Side } from '../layout/layout';
 import type { Output } from '../output/output';
 
 export type ProtocolName = 'json' | 'ledlink';
@@ -16,14 +16,19 @@ export type ControllerInfo = {
   /** The LED count of the layout in the controller's flash, if it reports one. Tests are clipped to it. */
   storedLedCount: number | null;
   currentLimitMa: number | null;
+  /** The sides with no lit zone in the controller's layout; null if it reports no layout. */
+  unlitSides: Side[] | null;
 };
 
 export type ConnectionState =
   /** Disconnected by the user. */
   | { status: 'idle' }
   | { status: 'scanning' }
-  /** The user must pick. `controllers` is sorted by signal strength and updates while `isScanning`. */
-  | { status: 'choosing'; controllers: NearbyController[]; isScanning: boolean }
+  /**
+   * The user must pick. `controllers` updates while `isScanning`: it opens sorted by signal strength, and later
+   * arrivals are appended. `isManual` is true after `listControllers`.
+   */
+  | { status: 'choosing'; controllers: NearbyController[]; isScanning: boolean; isManual: boolean }
   | { status: 'connecting'; name: string }
   | { status: 'reconnecting'; name: string }
   /** `isResponding` is false from a command's final failure until the next acknowledgement. */
@@ -51,6 +56,8 @@ export type ControllerLink = {
   /** States what the jacket must show. It is sent now, or on the next connect. */
   setOutput(output: Output): void;
   sendAudioFrame(frame: AudioFrame): void;
+  /** While enabled, a harmless setting is repeated every 2 s to detect a silent controller. Outlasts reconnects. */
+  setLivenessProbeEnabled(isEnabled: boolean): void;
   /** `onProgress` receives 0-1. Never rejects. */
   sendLayout(layout: Layout, onProgress: (fraction: number) => void): Promise<SendLayoutResult>;
   /** Never rejects. */

@@ -11,6 +11,8 @@ type ControllerLinkOptions = {
   transport: BleTransport;
   scanner: Scanner;
   lastControllerId: string | null;
+  /** False if `lastControllerId` could not be read: a lone controller is then offered, not connected. */
+  canConnectUnasked: boolean;
   /** The state before the first call is `scanning`. */
   onStateChange(state: ConnectionState): void;
   onDeliveryFailure(failure: DeliveryFailure): void;
@@ -26,7 +28,7 @@ const UNAVAILABLE_STATES: Record<Exclude<BluetoothAvailability, 'on'>, Connectio
 
 /** Finds a controller, stays connected to it, and keeps it showing the last output. */
 export function createControllerLink(options: ControllerLinkOptions): ControllerLink {
-  const { transport, scanner, onDeliveryFailure } = options;
+  const { transport, scanner, canConnectUnasked, onDeliveryFailure } = options;
   let state: ConnectionState = { status: 'scanning' };
   let availability: BluetoothAvailability = 'pending';
   let rememberedId = options.lastControllerId;
@@ -87,6 +89,7 @@ export function createControllerLink(options: ControllerLinkOptions): Controller
     stopDiscovery = startDiscovery({
       scanner,
       rememberedId,
+      canConnectUnasked,
       isManual,
       onListChange: setState,
       onSelect: selectController,
@@ -97,7 +100,9 @@ export function createControllerLink(options: ControllerLinkOptions): Controller
         setState(finalState);
       },
     });
-    setState(isManual ? { status: 'choosing', controllers: [], isScanning: true } : { status: 'scanning' });
+    setState(
+      isManual ? { status: 'choosing', controllers: [], isScanning: true, isManual } : { status: 'scanning' },
+    );
   }
 
   const stopWatchingAvailability = transport.watchAvailability((newAvailability) => {
@@ -114,6 +119,7 @@ export function createControllerLink(options: ControllerLinkOptions): Controller
       session?.setOutput(output);
     },
     sendAudioFrame: (frame) => session?.sendAudioFrame(frame),
+    setLivenessProbeEnabled() {},
     sendLayout: async (layout, onProgress) => session?.sendLayout(layout, onProgress) ?? SEND_DISCONNECTED,
     importLayout: async () => session?.importLayout() ?? IMPORT_DISCONNECTED,
     readRssi: async () => session?.readRssi() ?? null,

@@ -41,7 +41,13 @@ function createJsonDriver({ connection, gatt, timers, runJobStep, requestResync 
         if (isOk !== null) replies.handleReply(isOk);
       });
       const firmwareVersion = await readFirmwareVersion();
-      return { firmwareVersion, isLegacyBuild: false, storedLedCount: null, currentLimitMa: null };
+      return {
+        firmwareVersion,
+        isLegacyBuild: false,
+        storedLedCount: null,
+        currentLimitMa: null,
+        unlitSides: null,
+      };
     },
     encodeOutput,
     encodeAudioFrame,

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../bluetooth/transport';
+import { getUnlitSides } from '../../layout/summary';
 import { areBytesEqual } from '../bytes';
 import type { Transmission } from '../operation-scheduler';
 import type { ControllerDetails, Driver, DriverContext, Protocol } from '../protocol';
@@ -30,6 +31,7 @@ function createLedlinkDriver(context: DriverContext): Driver {
       isLegacyBuild,
       storedLedCount: stored && countLeds(stored.segments),
       currentLimitMa: stored?.currentLimitMa || null,
+      unlitSides: stored && getUnlitSides(createImportedLayout(stored.segments)),
     };
   }
 
