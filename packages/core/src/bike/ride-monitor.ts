@@ -32,6 +32,12 @@ type RideMonitorOptions = {
   onChange(state: RideState): void;
 };
 
+/** An accurate fix without a speed is of no use to the detector, so it does not count as `good`. */
+function getGpsQuality(sample: LocationSample): RideState['gps'] {
+  if (!isAccurate(sample)) return 'weak';
+  return getValidSpeed(sample) === null ? 'searching' : 'good';
+}
+
 /** Starts watching at once, in `INITIAL_RIDE_STATE`. The caller obtains the permission first. */
 export function createRideMonitor({ location, brakeDecel, onChange }: RideMonitorOptions): RideMonitor {
   const detector = createAutoBrakeDetector(brakeDecel);
@@ -75,7 +81,7 @@ export function createRideMonitor({ location, brakeDecel, onChange }: RideMonito
     }
     updateState({
       speedMps: getValidSpeed(sample),
-      gps: isAccurate(sample) ? 'good' : 'weak',
+      gps: getGpsQuality(sample),
       isAutoBraking,
     });
   }

@@ -2,6 +2,7 @@ export * from './collection';
 export * from './draft';
 export * from './layout';
 export * from './led-positions';
+export * from './range-text';
 export * from './sample-layout';
 export * from './schema';
 export * from './strip-segments';

@@ -1,22 +1,7 @@
-import {
-  getZoneRange,
-  MAX_ZONE_COUNT,
-  sortZonesByStart,
-  type LedRange,
-  type Wiring,
-  type Zone,
-} from './layout';
+import { getZoneRange, MAX_ZONE_COUNT, sortZonesByStart, type Wiring, type Zone } from './layout';
+import { describeRange } from './range-text';
 
 export type WiringError = { message: string; zoneIds: string[] };
-
-export function formatRange({ first, last }: LedRange): string {
-  return first === last ? `${first}` : `${first}–${last}`;
-}
-
-/** Returns "LED 7" or "LEDs 7–12". */
-export function describeRange(range: LedRange): string {
-  return `${range.first === range.last ? 'LED' : 'LEDs'} ${formatRange(range)}`;
-}
 
 /** Compares each zone with the earlier zone that reaches furthest: at most one error per zone. */
 function findOverlaps(zones: Zone[]): WiringError[] {

@@ -5,6 +5,9 @@ import { colorHexSchema, type NumberLimits } from '../input';
 export const PERCENT_LIMITS: NumberLimits = { min: 1, max: 100 };
 export const SENSITIVITY_LIMITS: NumberLimits = { min: 1, max: 10 };
 
+/** The choices for `brakeDecel`, in m/s². */
+export const BRAKE_DECELS = { gentle: 1, medium: 1.2, firm: 1.5 };
+
 export const percentSchema = z.int().min(PERCENT_LIMITS.min).max(PERCENT_LIMITS.max);
 export const effectIdSchema = z.string().refine(isEffectId);
 
@@ -34,7 +37,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 export const DEFAULT_SETTINGS: Settings = {
   units: null,
   autoBrake: false,
-  brakeDecel: 1.5,
+  brakeDecel: BRAKE_DECELS.firm,
   effectId: 'theme.synthwave',
   colorHex: '#FF00AA',
   brightness: 60,

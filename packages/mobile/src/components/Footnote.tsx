@@ -3,16 +3,16 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-type Props = { icon?: LucideIcon; isScaleCapped?: boolean; children: string };
+type Props = { icon?: LucideIcon; children: string };
 
-export function Footnote({ icon, isScaleCapped, children }: Props) {
+export function Footnote({ icon, children }: Props) {
   return (
     <View className="flex-row items-center justify-center gap-1.5">
       {icon && <Icon icon={icon} size={15} color="mutedForeground" />}
       <Text
         variant="caption"
         color="mutedForeground"
-        isScaleCapped={isScaleCapped}
+
         className="shrink text-center"
       >
         {children}

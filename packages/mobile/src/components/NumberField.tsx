@@ -1,4 +1,4 @@
-import { parseWholeNumber, type NumberLimits } from '@seamlight/core';
+import { clampValue, parseWholeNumber, type NumberLimits } from '@seamlight/core';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDevices } from '~/store/context';
@@ -19,10 +19,11 @@ export function NumberField({ label, text, limits, error, onChangeText }: Props)
   const { haptics } = useDevices();
 
   function stepValue(increment: number) {
-    const { value } = parseWholeNumber(text, limits);
-    const nextValue = value === undefined ? limits.min : value + increment;
+    const { value } = parseWholeNumber(text.trim() || '0', { min: 0, max: Infinity });
+    // Text that is no number stays as typed, with its error.
+    if (value === undefined) return;
     haptics.play('selection');
-    onChangeText(String(Math.min(limits.max, Math.max(limits.min, nextValue))));
+    onChangeText(String(clampValue(value + increment, limits.min, limits.max)));
   }
 
   return (

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import type { NumberLimits } from '@seamlight/core';
+import { clampValue, type NumberLimits } from '@seamlight/core';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { useColors } from '~/theme/ThemeScope';
@@ -24,7 +24,7 @@ export function SliderField({ icon, label, limits, value, valueText, onChange }:
 
   function stepValue(direction: 1 | -1) {
     const nextValue = value + (direction * limits.max) / ACCESSIBILITY_STEP_COUNT;
-    onChange(Math.min(limits.max, Math.max(limits.min, Math.round(nextValue))));
+    onChange(clampValue(Math.round(nextValue), limits.min, limits.max));
   }
 
   return (

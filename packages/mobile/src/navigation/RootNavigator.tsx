@@ -9,6 +9,7 @@ import { FavouritesScreen } from '~/features/favourites/FavouritesScreen';
 import { LayoutEditorScreen } from '~/features/layouts/editor/LayoutEditorScreen';
 import { LiveScreen } from '~/features/live/LiveScreen';
 import { SettingsScreen } from '~/features/settings/SettingsScreen';
+import { useTestPattern } from '~/store/context';
 import { DARK_COLORS } from '~/theme/tokens';
 import type { StackParamList, TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -31,10 +32,12 @@ function Tabs() {
 }
 
 export function RootNavigator({ onReady }: { onReady: () => void }) {
+  const stopTest = useTestPattern((state) => state.stopTest);
   return (
     <NavigationContainer theme={THEME} onReady={onReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
+        {/* Only the tabs have a Stop button, so a test ends when another screen covers them. */}
+        <Stack.Screen name="Tabs" component={Tabs} listeners={{ blur: stopTest }} />
         <Stack.Screen name="LayoutEditor" component={LayoutEditorScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />

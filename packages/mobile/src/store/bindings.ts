@@ -2,19 +2,12 @@ import type { ControllerLink } from '@seamlight/core';
 import type { Stores } from './create-stores';
 import type { Environment } from './environment';
 
-/** Sends the output and the live data to the controller, and the live data to the preview. */
-export function bindOutput({ output, music, testPattern, liveInput }: Stores, link: ControllerLink): void {
-  link.setOutput(output.getState().output);
-  output.subscribe((state) => {
-    link.setOutput(state.output);
-    liveInput.setHeartRate(state.output.heartRateBpm);
-    const isTestOverridden = testPattern.getState().test && !state.output.test;
-    if (isTestOverridden) testPattern.getState().stopTest();
-  });
-  music.getState().watchAudioFrames((frame) => {
-    link.sendAudioFrame(frame);
-    liveInput.addAudioFrame(frame, performance.now());
-  });
+type Subscribable = { subscribe(listener: () => void): () => void };
+
+/** Calls `listener` now, and after each change of any of `sources` until the stores are disposed. */
+function watchStores({ addCleanup }: Environment, sources: Subscribable[], listener: () => void) {
+  for (const source of sources) addCleanup(source.subscribe(listener));
+  listener();
 }
 
 function isRiding({ ride, settings, signals }: Stores): boolean {
@@ -23,30 +16,53 @@ function isRiding({ ride, settings, signals }: Stores): boolean {
   );
 }
 
-/** A rider cannot see the jacket, so the phone vibrates when the jacket stops following it. */
-export function bindLinkLossAlarm({ devices }: Environment, stores: Stores): void {
-  stores.connection.subscribe(({ isJacketLost }, previous) => {
-    if (isJacketLost && !previous.isJacketLost && isRiding(stores)) devices.haptics.play('alarm');
+/** Sends the output and the live data to the controller, and the live data to the preview. */
+export function bindOutput({ output, music, liveInput }: Stores, link: ControllerLink): void {
+  link.setOutput(output.getState().output);
+  output.subscribe((state) => {
+    link.setOutput(state.output);
+    liveInput.setHeartRate(state.output.heartRateBpm);
+  });
+  music.getState().watchAudioFrames((frame) => {
+    link.sendAudioFrame(frame);
+    liveInput.addAudioFrame(frame, performance.now());
+  });
+}
+
+/** A brake or a signal ends a test for good; the test does not resume afterwards. */
+export function bindTestOverride({ showToast }: Environment, { output, testPattern }: Stores): void {
+  output.subscribe((state) => {
+    const { test, stopTest } = testPattern.getState();
+    if (!test || state.output.test) return;
+    stopTest();
+    showToast({ message: 'Test stopped. Signals and the brake come first.' });
+  });
+}
+
+/** A rider cannot see the jacket, so the link is probed during a ride and the phone vibrates when it fails. */
+export function bindLinkMonitoring(environment: Environment, stores: Stores, link: ControllerLink): void {
+  const { settings, signals, ride, connection } = stores;
+  watchStores(environment, [settings, signals, ride], () => link.setLivenessProbeEnabled(isRiding(stores)));
+  connection.subscribe(({ isLinkInterrupted }, previous) => {
+    if (isLinkInterrupted && !previous.isLinkInterrupted && isRiding(stores))
+      environment.devices.haptics.play('alarm');
   });
 }
 
 /** The app has no background tasks, so the phone must not lock while anything depends on it. */
-export function bindKeepAwake({ devices, addCleanup }: Environment, stores: Stores): void {
+export function bindKeepAwake(environment: Environment, stores: Stores): void {
   const { settings, playback, testPattern, signals, ride } = stores;
   let isEnabled = false;
 
   function setKeepAwake(shouldEnable: boolean) {
     if (shouldEnable === isEnabled) return;
     isEnabled = shouldEnable;
-    devices.system.setKeepAwake(isEnabled);
+    environment.devices.system.setKeepAwake(isEnabled);
   }
 
-  function syncKeepAwake() {
+  watchStores(environment, [settings, playback, testPattern, signals, ride], () => {
     const { liveEffectId, playlistStep } = playback.getState();
     setKeepAwake(isRiding(stores) || Boolean(liveEffectId ?? playlistStep ?? testPattern.getState().test));
-  }
-
-  for (const source of [settings, playback, testPattern, signals, ride]) source.subscribe(syncKeepAwake);
-  syncKeepAwake();
-  addCleanup(() => setKeepAwake(false));
+  });
+  environment.addCleanup(() => setKeepAwake(false));
 }

@@ -3,24 +3,21 @@ import {
   type ConnectionState,
   type ControllerInfo,
   type ControllerLink,
-  type DeliveryFailure,
   type Scanner,
 } from '@seamlight/core';
 import { createStore } from 'zustand/vanilla';
 import type { Environment } from './environment';
-import { onAppState, type LifecycleStore } from './lifecycle-store';
+import { DELIVERY_FAILURE_MESSAGES } from './failure-messages';
+import { subscribeToAppState, type LifecycleStore } from './lifecycle-store';
 import type { SettingsStore } from './settings-store';
-
-export const DELIVERY_FAILURE_MESSAGES: Record<DeliveryFailure, string> = {
-  noReply: 'The jacket didn’t answer. Move closer and check its power.',
-  rejected: 'The jacket didn’t accept that. Its firmware may not support it.',
-  mtuTooSmall: 'The Bluetooth link can’t carry that. Disconnect, then reconnect.',
-};
+import { selectAreSettingsReadable, type StorageStore } from './storage-store';
 
 type State = {
   connection: ConnectionState;
   /** The jacket has responded, and then stopped without the user asking for it. */
-  isJacketLost: boolean;
+  isLinkInterrupted: boolean;
+  /** Returns to the remembered controller if the user asked for the list and chose none. */
+  cancelControllerList(): void;
 } & Pick<
   ControllerLink,
   | 'reconnect'
@@ -32,28 +29,37 @@ type State = {
   | 'importLayout'
 >;
 
-type Sources = { settings: SettingsStore; lifecycle: LifecycleStore; scanner: Scanner };
+type Sources = {
+  settings: SettingsStore;
+  storage: StorageStore;
+  lifecycle: LifecycleStore;
+  scanner: Scanner;
+};
 
-function isResponding(connection: ConnectionState): boolean {
+export function isResponding(connection: ConnectionState): boolean {
   return connection.status === 'connected' && connection.isResponding;
 }
 
-function getIsJacketLost(connection: ConnectionState, previous: State): boolean {
+function getIsLinkInterrupted(connection: ConnectionState, previous: State): boolean {
   if (isResponding(connection) || connection.status === 'idle') return false;
-  if (previous.isJacketLost) return true;
+  if (previous.isLinkInterrupted) return true;
   return isResponding(previous.connection) && connection.status !== 'choosing';
 }
 
 /** Also returns the link, whose output and audio methods are for other stores and not for screens. */
 export function createConnectionStore({ devices, showToast, addCleanup }: Environment, sources: Sources) {
-  const { settings, lifecycle, scanner } = sources;
+  const { settings, storage, lifecycle, scanner } = sources;
 
-  const store = createStore<State>(() => ({
+  const store = createStore<State>((_, get) => ({
     connection: { status: 'scanning' },
-    isJacketLost: false,
+    isLinkInterrupted: false,
     reconnect: () => link.reconnect(),
     disconnect: () => link.disconnect(),
     listControllers: () => link.listControllers(),
+    cancelControllerList() {
+      const { connection } = get();
+      if (connection.status === 'choosing' && connection.isManual) link.reconnect();
+    },
     chooseController: (id) => link.chooseController(id),
     readRssi: () => link.readRssi(),
     sendLayout: (layout, onProgress) => link.sendLayout(layout, onProgress),
@@ -64,8 +70,12 @@ export function createConnectionStore({ devices, showToast, addCleanup }: Enviro
     transport: devices.bluetooth,
     scanner,
     lastControllerId: settings.getState().lastControllerId,
+    canConnectUnasked: selectAreSettingsReadable(storage.getState()),
     onStateChange(connection) {
-      store.setState((previous) => ({ connection, isJacketLost: getIsJacketLost(connection, previous) }));
+      store.setState((previous) => ({
+        connection,
+        isLinkInterrupted: getIsLinkInterrupted(connection, previous),
+      }));
       if (
         connection.status === 'connected' &&
         connection.controller.id !== settings.getState().lastControllerId
@@ -76,7 +86,7 @@ export function createConnectionStore({ devices, showToast, addCleanup }: Enviro
     onDeliveryFailure: (failure) => showToast({ message: DELIVERY_FAILURE_MESSAGES[failure] }),
   });
 
-  onAppState(lifecycle, 'active', () => link.handleForeground());
+  subscribeToAppState(lifecycle, 'active', () => link.handleForeground());
   addCleanup(() => link.dispose());
   return { store, link };
 }

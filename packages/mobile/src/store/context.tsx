@@ -62,4 +62,5 @@ export const useRide = createStoreHook((stores) => stores.ride);
 export const useSettings = createStoreHook((stores) => stores.settings);
 export const useSignals = createStoreHook((stores) => stores.signals);
 export const useStorage = createStoreHook((stores) => stores.storage);
+export const useTouchLock = createStoreHook((stores) => stores.touchLock);
 export const useTestPattern = createStoreHook((stores) => stores.testPattern);

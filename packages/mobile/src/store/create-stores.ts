@@ -1,5 +1,5 @@
 import { createLiveInput, createScanner } from '@seamlight/core';
-import { bindKeepAwake, bindLinkLossAlarm, bindOutput } from './bindings';
+import { bindKeepAwake, bindLinkMonitoring, bindOutput, bindTestOverride } from './bindings';
 import { createConnectionStore } from './connection-store';
 import type { Environment } from './environment';
 import { createFavouritesStore } from './favourites-store';
@@ -14,6 +14,7 @@ import { createSettingsStore } from './settings-store';
 import { createSignalsStore } from './signals-store';
 import { createStorageStore } from './storage-store';
 import { createTestPatternStore } from './test-pattern-store';
+import { createTouchLockStore } from './touch-lock-store';
 
 export type Stores = Awaited<ReturnType<typeof createStores>>['stores'];
 
@@ -30,14 +31,19 @@ export async function createStores({ devices, showToast }: Omit<Environment, 'ad
 
   const scanner = createScanner(devices.bluetooth);
   const lifecycle = createLifecycleStore(environment);
-  const { store: connection, link } = createConnectionStore(environment, { settings, lifecycle, scanner });
+  const { store: connection, link } = createConnectionStore(environment, {
+    settings,
+    storage,
+    lifecycle,
+    scanner,
+  });
   const testPattern = createTestPatternStore(environment, { settings, layouts, connection });
   const playback = createPlaybackStore(environment, { settings, favourites, testPattern });
   const music = createMusicStore(environment, { settings, playback, lifecycle });
   const heartRate = createHeartRateStore(environment, { settings, playback, scanner });
-  const signals = createSignalsStore(environment, lifecycle);
+  const signals = createSignalsStore(environment, { lifecycle, connection });
   const ride = createRideStore(environment, { settings, lifecycle });
-  const output = createOutputStore({ settings, playback, heartRate, testPattern, signals, ride });
+  const output = createOutputStore({ settings, playback, heartRate, testPattern, signals, ride, lifecycle });
 
   const stores = {
     settings,
@@ -53,10 +59,12 @@ export async function createStores({ devices, showToast }: Omit<Environment, 'ad
     signals,
     ride,
     output,
+    touchLock: createTouchLockStore(),
     liveInput: createLiveInput(),
   };
   bindOutput(stores, link);
-  bindLinkLossAlarm(environment, stores);
+  bindTestOverride(environment, stores);
+  bindLinkMonitoring(environment, stores, link);
   bindKeepAwake(environment, stores);
 
   return { stores, dispose: () => cleanups.reverse().forEach((cleanup) => cleanup()) };

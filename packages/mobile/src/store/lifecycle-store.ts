@@ -2,18 +2,8 @@ import { createStore } from 'zustand/vanilla';
 import type { AppState } from '~/devices/devices';
 import type { Environment } from './environment';
 
-type LifecycleState = {
-  appState: AppState;
-  isTouchLocked: boolean;
-  setTouchLocked(isTouchLocked: boolean): void;
-};
-
 export function createLifecycleStore({ devices, addCleanup }: Environment) {
-  const store = createStore<LifecycleState>((set) => ({
-    appState: 'active',
-    isTouchLocked: false,
-    setTouchLocked: (isTouchLocked) => set({ isTouchLocked }),
-  }));
+  const store = createStore<{ appState: AppState }>(() => ({ appState: 'active' }));
   addCleanup(devices.system.watchAppState((appState) => store.setState({ appState })));
   return store;
 }
@@ -21,7 +11,11 @@ export function createLifecycleStore({ devices, addCleanup }: Environment) {
 export type LifecycleStore = ReturnType<typeof createLifecycleStore>;
 
 /** Calls `listener` each time the app enters `appState`. */
-export function onAppState(lifecycle: LifecycleStore, appState: AppState, listener: () => void): void {
+export function subscribeToAppState(
+  lifecycle: LifecycleStore,
+  appState: AppState,
+  listener: () => void,
+): void {
   lifecycle.subscribe((state, previous) => {
     if (state.appState === appState && previous.appState !== appState) listener();
   });

@@ -9,7 +9,7 @@ import {
 } from '@seamlight/core';
 import { createStore } from 'zustand/vanilla';
 import type { Environment } from './environment';
-import { onAppState, type LifecycleStore } from './lifecycle-store';
+import { subscribeToAppState, type LifecycleStore } from './lifecycle-store';
 import { mergePermission } from './permissions';
 import type { PlaybackStore } from './playback-store';
 import type { SettingsStore } from './settings-store';
@@ -92,7 +92,7 @@ export function createMusicStore({ devices, showToast, addCleanup }: Environment
   playback.subscribe(syncMicrophone);
   lifecycle.subscribe(syncMicrophone);
   settings.subscribe(({ micSensitivity }) => musicListener?.setSensitivity(micSensitivity));
-  onAppState(lifecycle, 'active', refreshPermission);
+  subscribeToAppState(lifecycle, 'active', refreshPermission);
   addCleanup(stopListening);
   void refreshPermission();
   return store;

@@ -8,6 +8,7 @@ import {
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 import type { HeartRateStore } from './heart-rate-store';
+import type { LifecycleStore } from './lifecycle-store';
 import type { PlaybackStore } from './playback-store';
 import type { RideStore } from './ride-store';
 import type { SettingsStore } from './settings-store';
@@ -27,10 +28,20 @@ type Sources = {
   testPattern: TestPatternStore;
   signals: SignalsStore;
   ride: RideStore;
+  lifecycle: LifecycleStore;
 };
 
-function readInputs({ settings, playback, heartRate, testPattern, signals, ride }: Sources): OutputInputs {
-  const { effectId, colorHex, brightness, speed } = settings.getState();
+function readInputs({
+  settings,
+  playback,
+  heartRate,
+  testPattern,
+  signals,
+  ride,
+  lifecycle,
+}: Sources): OutputInputs {
+  const { effectId, colorHex, brightness, speed, autoBrake } = settings.getState();
+  const isInForeground = lifecycle.getState().appState !== 'background';
   const { liveEffectId, isPowerOn } = playback.getState();
   const { turnSignal, isBrakeHeld } = signals.getState();
   return {
@@ -42,10 +53,15 @@ function readInputs({ settings, playback, heartRate, testPattern, signals, ride 
     isPowerOn,
     turnSignal,
     isBrakeHeld,
-    isAutoBraking: ride.getState().isAutoBraking,
+    isAutoBraking: autoBrake && isInForeground && ride.getState().isAutoBraking,
     heartRateBpm: heartRate.getState().reading?.bpm ?? null,
     test: testPattern.getState().test,
   };
+}
+
+/** Keeps the identity of an unchanged selection, so that its subscribers do not render. */
+function reuseIfEqual(next: EffectSelection, previous: EffectSelection): EffectSelection {
+  return shallow(next, previous) ? previous : next;
 }
 
 /** Derives the one output that the preview and the controller follow. */
@@ -60,12 +76,11 @@ export function createOutputStore(sources: Sources) {
     const nextInputs = readInputs(sources);
     if (shallow(nextInputs, inputs)) return;
     inputs = nextInputs;
-    const selection = resolveSelection(inputs);
-    const previousSelection = store.getState().selection;
-    store.setState({
-      output: resolveOutput(inputs),
-      selection: shallow(selection, previousSelection) ? previousSelection : selection,
-    });
+    const output = resolveOutput(inputs);
+    store.setState((previous) => ({
+      output: { ...output, selection: reuseIfEqual(output.selection, previous.output.selection) },
+      selection: reuseIfEqual(resolveSelection(inputs), previous.selection),
+    }));
   }
 
   for (const source of Object.values(sources)) source.subscribe(updateOutput);

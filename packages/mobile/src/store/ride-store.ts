@@ -7,7 +7,7 @@ import {
 } from '@seamlight/core';
 import { createStore } from 'zustand/vanilla';
 import type { Environment } from './environment';
-import { onAppState, type LifecycleStore } from './lifecycle-store';
+import { subscribeToAppState, type LifecycleStore } from './lifecycle-store';
 import { mergePermission } from './permissions';
 import type { SettingsStore } from './settings-store';
 
@@ -22,9 +22,13 @@ type State = RideState & {
 type Sources = { settings: SettingsStore; lifecycle: LifecycleStore };
 
 /** The speed and the auto-brake. Location runs only while auto-brake is on or the Bike tab is open. */
-export function createRideStore({ devices, addCleanup }: Environment, { settings, lifecycle }: Sources) {
+export function createRideStore(
+  { devices, showToast, addCleanup }: Environment,
+  { settings, lifecycle }: Sources,
+) {
   const { location } = devices;
   const { updateSettings } = settings.getState();
+  let wasPausedInBackground = false;
   let monitor: RideMonitor | null = null;
 
   const store = createStore<State>((set, get) => ({
@@ -38,14 +42,8 @@ export function createRideStore({ devices, addCleanup }: Environment, { settings
     async setAutoBrake(isOn) {
       if (isOn && get().permission !== 'granted') set({ permission: await location.requestPermission() });
       updateSettings({ autoBrake: isOn && get().permission === 'granted' });
-      if (!isOn) set({ isAutoBraking: false });
     },
   }));
-
-  function handleRideChange(ride: RideState) {
-    const canBrake = settings.getState().autoBrake && lifecycle.getState().appState !== 'background';
-    store.setState({ ...ride, isAutoBraking: ride.isAutoBraking && canBrake });
-  }
 
   function stopMonitor() {
     if (!monitor) return;
@@ -59,7 +57,7 @@ export function createRideStore({ devices, addCleanup }: Environment, { settings
     const { autoBrake, brakeDecel } = settings.getState();
     if (permission !== 'granted' || !(autoBrake || isBikeTabOpen)) stopMonitor();
     else if (monitor) monitor.setBrakeDecel(brakeDecel);
-    else monitor = createRideMonitor({ location, brakeDecel, onChange: handleRideChange });
+    else monitor = createRideMonitor({ location, brakeDecel, onChange: (ride) => store.setState(ride) });
   }
 
   async function refreshPermission() {
@@ -70,9 +68,20 @@ export function createRideStore({ devices, addCleanup }: Environment, { settings
     syncMonitor();
   }
 
-  settings.subscribe(syncMonitor);
-  onAppState(lifecycle, 'background', () => monitor?.reset());
-  onAppState(lifecycle, 'active', refreshPermission);
+  settings.subscribe(({ autoBrake }, previous) => {
+    syncMonitor();
+    // Settings that are read late can switch auto-brake on without the permission.
+    if (autoBrake && !previous.autoBrake && !monitor) void refreshPermission();
+  });
+  subscribeToAppState(lifecycle, 'background', () => {
+    wasPausedInBackground = settings.getState().autoBrake;
+    monitor?.reset();
+  });
+  subscribeToAppState(lifecycle, 'active', () => {
+    if (wasPausedInBackground) showToast({ message: 'Auto-brake was paused while you were out of the app.' });
+    wasPausedInBackground = false;
+    void refreshPermission();
+  });
   addCleanup(stopMonitor);
   void refreshPermission();
   return store;

@@ -6,18 +6,27 @@ import {
   type BikeControlsState,
 } from '@seamlight/core';
 import { createStore } from 'zustand/vanilla';
+import type { Haptic } from '~/devices/devices';
+import type { ConnectionStore } from './connection-store';
 import type { Environment } from './environment';
-import { onAppState, type LifecycleStore } from './lifecycle-store';
+import { subscribeToAppState, type LifecycleStore } from './lifecycle-store';
 
 type SignalsState = BikeControlsState & Omit<BikeControls, 'releaseAll'>;
+
+type Sources = { lifecycle: LifecycleStore; connection: ConnectionStore };
 
 /** The turn signals and the held brake. */
 export function createSignalsStore(
   { devices, showToast, addCleanup }: Environment,
-  lifecycle: LifecycleStore,
+  { lifecycle, connection }: Sources,
 ) {
   const { haptics } = devices;
   let wasReleasedInBackground = false;
+
+  /** The usual haptic would tell a rider that a press has reached the jacket when it has not. */
+  function confirmPress(haptic: Haptic) {
+    haptics.play(connection.getState().isLinkInterrupted ? 'alarm' : haptic);
+  }
 
   const controls = createBikeControls({
     onChange: (state) => store.setState(state),
@@ -31,21 +40,21 @@ export function createSignalsStore(
     ...INITIAL_BIKE_CONTROLS_STATE,
     toggleSignal(signal) {
       controls.toggleSignal(signal);
-      haptics.play(get().turnSignal === 'off' ? 'selection' : signal);
+      confirmPress(get().turnSignal === 'off' ? 'selection' : signal);
     },
     pressBrake() {
       controls.pressBrake();
-      haptics.play('brake');
+      confirmPress('brake');
     },
     releaseBrake: controls.releaseBrake,
   }));
 
-  onAppState(lifecycle, 'background', () => {
+  subscribeToAppState(lifecycle, 'background', () => {
     const { turnSignal, isBrakeHeld } = store.getState();
     wasReleasedInBackground = turnSignal !== 'off' || isBrakeHeld;
     controls.releaseAll();
   });
-  onAppState(lifecycle, 'active', () => {
+  subscribeToAppState(lifecycle, 'active', () => {
     if (wasReleasedInBackground)
       showToast({ message: 'Signals and brake were switched off when you left the app.' });
     wasReleasedInBackground = false;

@@ -65,8 +65,7 @@ export function createStorageStore(
   }
 
   function writeSettings() {
-    const { hasReadFailure, invalidKeys } = store.getState();
-    if (isApplyingRecords || hasReadFailure || invalidKeys.includes(SETTINGS_KEY)) return;
+    if (isApplyingRecords || !selectAreSettingsReadable(store.getState())) return;
     writeQueue.enqueue(SETTINGS_KEY, encodeRecord(settings.getState()));
   }
 
@@ -91,10 +90,10 @@ export function createStorageStore(
     invalidKeys: [],
     async load() {
       const records = await loadRecords(devices.storage).catch(() => null);
-      const wereSettingsWithheld = get().hasReadFailure;
+      const hadReadFailure = get().hasReadFailure;
       if (records) applyRecords(records);
       set({ hasReadFailure: records === null, invalidKeys: records?.invalidKeys ?? [] });
-      if (wereSettingsWithheld) writeSettings();
+      if (hadReadFailure) writeSettings();
     },
     retryWrites() {
       set({ hasWriteFailure: false });
@@ -113,4 +112,10 @@ export function createStorageStore(
     writeCollection('favourite', state.favourites, previous.favourites),
   );
   return store;
+}
+
+export type StorageStore = ReturnType<typeof createStorageStore>;
+
+export function selectAreSettingsReadable({ hasReadFailure, invalidKeys }: StorageState): boolean {
+  return !hasReadFailure && !invalidKeys.includes(SETTINGS_KEY);
 }

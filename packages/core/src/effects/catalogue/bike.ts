@@ -4,7 +4,7 @@ export const BIKE_EFFECTS: readonly EffectDefinition[] = [
   {
     id: 'bike.steady',
     ledlinkNumber: 26,
-    name: 'Bike',
+    name: 'Steady',
     pattern: 'gradientScroll',
     motionLabel: 'Steady and bright',
     paletteHex: ['#FF8000', '#FFFFFF', '#723900'],

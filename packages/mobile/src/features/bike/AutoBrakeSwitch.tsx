@@ -43,7 +43,7 @@ function SettingsLink({ problem }: { problem: string }) {
 
 function Status({ isOn }: { isOn: boolean }) {
   const gps = useRide((state) => state.gps);
-  const isPaused = isOn && (gps === 'weak' || gps === 'off');
+  const isPaused = isOn && gps !== 'good';
   return (
     <View className="flex-1 items-end">
       <Text variant="label" isScaleCapped>

@@ -7,13 +7,14 @@ import { ConnectionBar } from '~/features/connection/ConnectionBar';
 import { OutputPreview } from '~/features/preview/OutputPreview';
 import { SceneScreen } from '~/features/scene/SceneScreen';
 import { useBottomInset } from '~/navigation/use-bottom-inset';
-import { useRide, useTestPattern } from '~/store/context';
+import { useRide, useSignals, useTestPattern } from '~/store/context';
 import { AutoBrakeSwitch } from './AutoBrakeSwitch';
 import { BikeEffects } from './BikeEffects';
 import { BrakeButton } from './BrakeButton';
-import { RideWarning, useRideWarning } from './RideWarning';
+import { RideWarning } from './RideWarning';
 import { SignalButtons } from './SignalButtons';
 import { SpeedReadout } from './SpeedReadout';
+import { useRideWarning } from './use-ride-warning';
 
 /** The connection bar and the controls at a comfortable size. The jacket gets the height that is left. */
 const RESERVED_HEIGHT = 530;
@@ -25,6 +26,7 @@ const MAX_COMPACT_HEIGHT = 540;
 export function BikeScreen() {
   const setBikeTabOpen = useRide((state) => state.setBikeTabOpen);
   const stopTest = useTestPattern((state) => state.stopTest);
+  const releaseBrake = useSignals((state) => state.releaseBrake);
   const warning = useRideWarning();
   const bottomInset = useBottomInset();
   const usableHeight = useWindowDimensions().height - useSafeAreaInsets().top - bottomInset;
@@ -37,8 +39,12 @@ export function BikeScreen() {
     useCallback(() => {
       stopTest();
       setBikeTabOpen(true);
-      return () => setBikeTabOpen(false);
-    }, [stopTest, setBikeTabOpen]),
+      return () => {
+        setBikeTabOpen(false);
+        // A screen reader can leave the brake held, and no other tab has a control to release it.
+        releaseBrake();
+      };
+    }, [stopTest, setBikeTabOpen, releaseBrake]),
   );
 
   const scene = (

@@ -1,13 +1,12 @@
 import { Text } from '~/components/Text';
-import { useRide, useSignals } from '~/store/context';
+import { useOutput, useSignals } from '~/store/context';
 import { BikeButton } from './BikeButton';
 
 export function BrakeButton() {
   const isBrakeHeld = useSignals((state) => state.isBrakeHeld);
   const pressBrake = useSignals((state) => state.pressBrake);
   const releaseBrake = useSignals((state) => state.releaseBrake);
-  const isAutoBraking = useRide((state) => state.isAutoBraking);
-  const isLit = isBrakeHeld || isAutoBraking;
+  const isLit = useOutput(({ output }) => output.isBraking);
   const color = isLit ? 'brake' : 'white';
 
   return (
@@ -22,7 +21,7 @@ export function BrakeButton() {
         {isLit ? 'Braking' : 'Brake'}
       </Text>
       <Text variant="chip" color={color} isScaleCapped>
-        {isAutoBraking && !isBrakeHeld ? 'Slowing down' : 'Hold'}
+        {isLit && !isBrakeHeld ? 'Slowing down' : 'Hold'}
       </Text>
     </BikeButton>
   );

@@ -32,8 +32,9 @@ export function ConnectionBar() {
   const connection = useConnection((state) => state.connection);
   const openSheet = useOpenConnectionSheet();
   const { status } = connection;
-  const hasAction = RECONNECTABLE_STATUSES.includes(status) || status === 'permissionDenied';
-  const isLongLabel = status === 'incompatible' || status === 'reconnecting';
+  const isSilent = status === 'connected' && !connection.isResponding;
+  const hasAction = isSilent || RECONNECTABLE_STATUSES.includes(status) || status === 'permissionDenied';
+  const isLongLabel = isSilent || status === 'incompatible' || status === 'reconnecting';
 
   return (
     <View className="flex-row items-center rounded-[25px] border border-glassBorder bg-glass p-0.5">

@@ -6,7 +6,6 @@ import { useEffect, useState } from 'react';
 import { Notice } from '~/components/Notice';
 import { Row } from '~/components/Row';
 import { RowGroup } from '~/components/RowGroup';
-import { DELIVERY_FAILURE_MESSAGES } from '~/store/connection-store';
 import { useConnection } from '~/store/context';
 import { SignalStrength } from './SignalStrength';
 
@@ -49,7 +48,12 @@ export function ControllerDetail({
         <Row icon={Radio} tint="blue" title="Signal" trailing={<SignalStrength rssi={rssi} />} />
         <Row icon={Cpu} tint="purple" title="Firmware" subtitle={describeFirmware(controller)} />
       </RowGroup>
-      {!isResponding && <Notice kind="error" message={DELIVERY_FAILURE_MESSAGES.noReply} />}
+      {!isResponding && (
+        <Notice
+          kind="error"
+          message="The jacket isn’t following the app. Move closer, check its power, or reconnect."
+        />
+      )}
       {controller.isLegacyBuild && (
         <Notice
           kind="warning"

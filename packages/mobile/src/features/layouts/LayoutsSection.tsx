@@ -13,8 +13,8 @@ import { LayoutCard } from './LayoutCard';
 import { NewLayoutSheet } from './NewLayoutSheet';
 import { SendLayoutSheet } from './SendLayoutSheet';
 
-/** A longer list is folded, so that the rest of Settings stays in reach and mounts quickly. */
-const FOLDED_LAYOUT_COUNT = 4;
+/** A longer list is collapsed, so that the rest of Settings stays in reach and mounts quickly. */
+const COLLAPSED_LAYOUT_COUNT = 4;
 
 type OpenSheet = { type: 'new' } | { type: 'actions' | 'send' | 'delete'; layout: Layout };
 
@@ -22,11 +22,11 @@ export function LayoutsSection() {
   const layouts = useLayouts((state) => state.layouts);
   const activeLayout = useLayouts(selectActiveLayout);
   const deleteLayout = useLayouts((state) => state.deleteLayout);
-  const [isUnfolded, setIsUnfolded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = () => setSheet(null);
   const listedLayouts = layouts.filter(
-    ({ isActive }, index) => isUnfolded || isActive || index < FOLDED_LAYOUT_COUNT,
+    ({ isActive }, index) => isExpanded || isActive || index < COLLAPSED_LAYOUT_COUNT,
   );
 
   return (
@@ -40,7 +40,7 @@ export function LayoutsSection() {
           label={`Show all ${layouts.length} layouts`}
           variant="subtle"
           isSmall
-          onPress={() => setIsUnfolded(true)}
+          onPress={() => setIsExpanded(true)}
         />
       )}
       {activeLayout && (

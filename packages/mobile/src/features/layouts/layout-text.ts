@@ -1,6 +1,6 @@
 import type { LayoutFailure, Wiring } from '@seamlight/core';
 import { formatCount } from '~/components/format';
-import { DELIVERY_FAILURE_MESSAGES } from '~/store/connection-store';
+import { DELIVERY_FAILURE_MESSAGES } from '~/store/failure-messages';
 
 export const LAYOUT_FAILURE_MESSAGES: Record<LayoutFailure, string> = {
   ...DELIVERY_FAILURE_MESSAGES,

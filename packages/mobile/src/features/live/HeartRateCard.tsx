@@ -15,7 +15,7 @@ import { Text } from '~/components/Text';
 import { useIsVisible } from '~/features/preview/use-is-visible';
 import { useHeartRate } from '~/store/context';
 
-const SWELL_DURATION_MS = 110;
+const SCALE_UP_DURATION_MS = 110;
 
 function PulsingHeart({ bpm }: { bpm: number }) {
   const isVisible = useIsVisible();
@@ -24,9 +24,9 @@ function PulsingHeart({ bpm }: { bpm: number }) {
 
   useEffect(() => {
     if (!isVisible) return;
-    const swell = withTiming(1.2, { duration: SWELL_DURATION_MS });
-    const relax = withTiming(1, { duration: getPulseIntervalMs(bpm) - SWELL_DURATION_MS });
-    scale.set(withRepeat(withSequence(swell, relax), -1));
+    const scaleUp = withTiming(1.2, { duration: SCALE_UP_DURATION_MS });
+    const scaleDown = withTiming(1, { duration: getPulseIntervalMs(bpm) - SCALE_UP_DURATION_MS });
+    scale.set(withRepeat(withSequence(scaleUp, scaleDown), -1));
     return () => scale.set(1);
   }, [bpm, isVisible, scale]);
 
@@ -60,9 +60,8 @@ function Reading({ reading: { bpm, source, name } }: { reading: HeartRateReading
 
 export function HeartRateCard() {
   const reading = useHeartRate((state) => state.reading);
-  const isStale = useHeartRate(
-    ({ isStale, sensors }) => isStale || sensors.every(({ status }) => status === 'available'),
-  );
+  const hasSensor = useHeartRate(({ sensors }) => sensors.some(({ status }) => status !== 'available'));
+  const isStale = useHeartRate((state) => state.isStale) || !hasSensor;
   return (
     <View
       className={`min-h-[112px] flex-row items-center gap-4 rounded-control px-5 py-3 ${reading ? 'bg-tintRed' : 'bg-surface'}`}
@@ -77,7 +76,8 @@ export function HeartRateCard() {
               {isStale ? 'No heart rate' : 'Waiting for a beat…'}
             </Text>
             <Text variant="caption" color="mutedForeground">
-              Check that the sensor is snug and close by. The jacket breathes red until it’s back.
+              {hasSensor ? 'Check that the sensor is snug and close by.' : 'Find a sensor below.'} Until then,
+              the jacket breathes red.
             </Text>
           </View>
         </>

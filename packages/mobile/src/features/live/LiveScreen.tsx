@@ -25,7 +25,7 @@ export function LiveScreen() {
       <SheetToolbar>
         <SegmentedControl label="Live mode" options={MODES} value={mode} onChange={setMode} />
       </SheetToolbar>
-      <SheetScrollView key={mode} className="gap-2.5">
+      <SheetScrollView resetKey={mode} className="gap-2.5">
         {mode === 'music' ? <MusicPanel /> : <HeartbeatPanel />}
       </SheetScrollView>
     </SceneScreen>

@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-/** A faint pool of light behind the jacket. It reaches under the header and the caption. */
+/** A radial gradient behind the jacket. It extends under the header and the caption. */
 export function Backdrop({ colorHex }: { colorHex: string }) {
   const gradientId = useId();
   return (

@@ -7,6 +7,7 @@ import {
 } from '@seamlight/core';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 import { useLiveInput, useOutput } from '~/store/context';
 import { DARK_COLORS } from '~/theme/tokens';
 import { JacketPreview } from './JacketPreview';
@@ -25,7 +26,8 @@ function getBackdropHex({ isBraking, turnSignal, test, isPowerOn, selection }: O
 /** What the jacket shows now, drawn on the active layout. */
 export function OutputPreview() {
   const layout = usePreviewLayout();
-  const output = useOutput((state) => state.output);
+  // The heart rate arrives through `liveInput`. A new renderer for each reading would restart a signal's sweep.
+  const output = useOutput(useShallow((state) => ({ ...state.output, heartRateBpm: null })));
   const liveInput = useLiveInput();
   const wiring = layout ?? EMPTY_WIRING;
   const [getEffectTime] = useState(createEffectClock);

@@ -16,7 +16,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** The frame of every screen: a night scene above a rounded sheet. */
+/** The layout of every screen: a dark header and preview area above a rounded sheet. */
 export function SceneScreen({ header, scene, fixedJacketHeight, appearance, children }: Props) {
   const systemAppearance = useSystemAppearance();
   const insets = useSafeAreaInsets();

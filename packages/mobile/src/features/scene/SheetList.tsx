@@ -24,7 +24,7 @@ export function SheetList<Item extends { id: string }>({ contentContainerStyle, 
   }, [data, visibleKeys]);
 
   // The list reports a change of visible indices only, and new data puts other keys at the same indices.
-  // Its `recomputeViewableItems` is no remedy: that throws once the data has become shorter.
+  // Its `recomputeViewableItems` cannot be used: it throws once the data has become shorter.
   useEffect(updateVisibleKeys, [updateVisibleKeys]);
 
   return (

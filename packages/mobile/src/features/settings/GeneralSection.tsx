@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { BRAKE_DECELS } from '@seamlight/core';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Bike from 'lucide-react-native/icons/bike';
 import Info from 'lucide-react-native/icons/info';
@@ -17,11 +18,10 @@ const UNIT_OPTIONS = (['metric', 'imperial'] as const).map((value) => ({
   label: SPEED_UNIT_NAMES[value],
 }));
 
-/** The values are decelerations in m/s². */
 const BRAKE_OPTIONS = [
-  { value: 1, label: 'Gentle' },
-  { value: 1.2, label: 'Medium' },
-  { value: 1.5, label: 'Firm' },
+  { value: BRAKE_DECELS.gentle, label: 'Gentle' },
+  { value: BRAKE_DECELS.medium, label: 'Medium' },
+  { value: BRAKE_DECELS.firm, label: 'Firm' },
 ];
 
 export function GeneralSection() {

@@ -20,7 +20,7 @@ export function SettingsScreen() {
         </Text>
       </SheetToolbar>
       {/* The preview halves the sheet during a test, so the tests move to the top. */}
-      <SheetScrollView key={String(isTestRunning)} className="gap-4">
+      <SheetScrollView resetKey={isTestRunning} className="gap-4">
         {isTestRunning && <TestPatternsSection />}
         <StorageNotices />
         <LayoutsSection />

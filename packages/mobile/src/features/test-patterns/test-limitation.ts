@@ -16,5 +16,6 @@ export function getTestLimitation(
   if (protocol === 'ledlink' && pattern === 'zones') {
     return 'This controller shows each zone in white, with its first LED in green.';
   }
+  if (protocol === 'ledlink' && pattern === 'white') return 'This controller shows white at 25%.';
   return null;
 }

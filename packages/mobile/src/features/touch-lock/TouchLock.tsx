@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
-import { useDevices, useLifecycle } from '~/store/context';
+import { useDevices, useTouchLock } from '~/store/context';
 import { ThemeScope } from '~/theme/ThemeScope';
 
 const HOLD_DURATION_MS = 2000;
@@ -28,7 +28,7 @@ function UnlockButton({ onUnlock }: { onUnlock: () => void }) {
   }));
   const holdTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  // `onLongPress` is cancelled by 10 pt of drift, which no finger avoids on a dance floor.
+  // `onLongPress` is cancelled once the touch moves by 10 pt, which is likely during a 2 s hold.
   function startHold() {
     holdProgress.set(withTiming(1, HOLD_ANIMATION));
     holdTimer.current = setTimeout(onUnlock, HOLD_DURATION_MS);
@@ -58,10 +58,10 @@ function UnlockButton({ onUnlock }: { onUnlock: () => void }) {
   );
 }
 
-/** Keeps the app running in a pocket. The modal also swallows Android's back button. */
+/** Blocks every touch but the unlock hold. The modal also intercepts Android's back button. */
 export function TouchLock() {
   const { haptics } = useDevices();
-  const { isTouchLocked, setTouchLocked } = useLifecycle((state) => state);
+  const { isTouchLocked, setTouchLocked } = useTouchLock((state) => state);
   if (!isTouchLocked) return null;
 
   return (

@@ -8,7 +8,7 @@ import { SceneScreen } from '~/features/scene/SceneScreen';
 import { SheetScrollView } from '~/features/scene/SheetScrollView';
 import type { StackParamList } from '~/navigation/routes';
 import { ScreenHeader } from '~/navigation/ScreenHeader';
-import { useDevices, useLayouts, useTestPattern } from '~/store/context';
+import { useDevices, useLayouts } from '~/store/context';
 import { DraftPreview } from './DraftPreview';
 import { LayoutForm } from './LayoutForm';
 import { StripSummary } from './StripSummary';
@@ -23,15 +23,12 @@ export function LayoutEditorScreen({
   const { haptics } = useDevices();
   const addLayout = useLayouts((state) => state.addLayout);
   const updateLayout = useLayouts((state) => state.updateLayout);
-  const stopTest = useTestPattern((state) => state.stopTest);
   const editor = useLayoutEditor(initialContent);
   const { parsed, openZoneIndex } = editor;
   const [failedSaveCount, setFailedSaveCount] = useState(0);
   const [isSaved, setIsSaved] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  // This screen has no Stop button for a test that was started in Settings.
-  useEffect(stopTest, [stopTest]);
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
@@ -71,8 +68,7 @@ export function LayoutEditorScreen({
   return (
     <SceneScreen header={header} scene={<DraftPreview wiring={parsed.wiring} />}>
       <StripSummary editor={editor} />
-      {/* A new key scrolls to the top, where the errors are. */}
-      <SheetScrollView key={openZone?.id ?? failedSaveCount} className="gap-4 pt-1">
+      <SheetScrollView resetKey={openZone?.id ?? failedSaveCount} className="gap-4 pt-1">
         {openZoneIndex === null ? (
           <LayoutForm editor={editor} hasSaveFailed={failedSaveCount > 0} />
         ) : (

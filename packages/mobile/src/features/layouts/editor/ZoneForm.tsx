@@ -93,7 +93,12 @@ export function ZoneForm({ editor, zoneIndex }: { editor: LayoutEditor; zoneInde
         error={errors.name}
         onChangeText={(name) => replaceZone({ ...zone, name })}
       />
-      <Button label="Remove zone" icon={Trash} variant="subtle" onPress={() => editor.removeZone(zone.id)} />
+      <Button
+        label="Remove zone"
+        icon={Trash}
+        variant="subtle"
+        onPress={() => editor.removeZone(zoneIndex)}
+      />
     </>
   );
 }

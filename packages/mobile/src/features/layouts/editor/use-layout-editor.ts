@@ -7,6 +7,7 @@ import {
   type ZoneDraft,
 } from '@seamlight/core';
 import { useMemo, useState } from 'react';
+import { showToast } from '~/components/toast';
 
 export type LayoutEditor = ReturnType<typeof useLayoutEditor>;
 
@@ -37,6 +38,22 @@ export function useLayoutEditor(initialContent: LayoutContent) {
     },
     replaceZone: (zone: ZoneDraft) =>
       updateDraft({ zones: draft.zones.map((other) => (other.id === zone.id ? zone : other)) }),
-    removeZone: (id: string) => updateDraft({ zones: draft.zones.filter((zone) => zone.id !== id) }),
+    removeZone(zoneIndex: number) {
+      const zone = draft.zones[zoneIndex];
+      const insertZone = (zones: ZoneDraft[]) => [
+        ...zones.slice(0, zoneIndex),
+        zone,
+        ...zones.slice(zoneIndex),
+      ];
+      updateDraft({ zones: draft.zones.filter((other) => other !== zone) });
+      setOpenZoneId(null);
+      showToast({
+        message: `Removed “${parsed.wiring.zones[zoneIndex].name}”`,
+        action: {
+          label: 'Undo',
+          onPress: () => setDraft((current) => ({ ...current, zones: insertZone(current.zones) })),
+        },
+      });
+    },
   };
 }
