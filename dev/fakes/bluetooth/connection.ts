@@ -58,7 +58,7 @@ export function openConnection(
   }
 
   function readValue<Value>(getValue: () => Value): Promise<Value> {
-    return runOperation(false, (resolve) => timers.schedule(() => resolve(getValue()), READ_LATENCY_MS));
+    return runOperation(false, (resolve) => timers.startTimeout(() => resolve(getValue()), READ_LATENCY_MS));
   }
 
   /** Writes arrive in order, also if `writeLatencyMs` falls between two of them. */
@@ -67,7 +67,7 @@ export function openConnection(
     if (areWritesStalled) return;
     const nowMs = performance.now();
     lastDeliveryAtMs = Math.max(lastDeliveryAtMs, nowMs + writeLatencyMs);
-    timers.schedule(deliver, lastDeliveryAtMs - nowMs);
+    timers.startTimeout(deliver, lastDeliveryAtMs - nowMs);
   }
 
   async function writeValue(characteristic: Characteristic, bytes: Uint8Array, hasResponse: boolean) {
@@ -84,10 +84,10 @@ export function openConnection(
         const response = write(sentBytes);
         if (!hasResponse) resolve();
         else if (response.type === 'error') {
-          timers.schedule(() => reject(new Error('GATT write failed')), response.delayMs);
+          timers.startTimeout(() => reject(new Error('GATT write failed')), response.delayMs);
         } else if (response.type === 'success') {
           if (response.delayMs === 0) resolve();
-          else timers.schedule(resolve, response.delayMs);
+          else timers.startTimeout(resolve, response.delayMs);
         }
       }),
     );

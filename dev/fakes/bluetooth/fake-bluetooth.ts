@@ -34,7 +34,7 @@ export function createFakeBluetooth(initialAvailability: BluetoothAvailability =
   const availabilityListeners = new Set<(availability: BluetoothAvailability) => void>();
   const peripherals = new Map<string, FakePeripheral>();
   const connections = new Set<OpenConnection>();
-  const connectAttempts = new Set<{ fail(error: Error): void }>();
+  const connectAttempts = new Set<{ rejectAttempt(error: Error): void }>();
 
   const getPeripherals = () => [...peripherals.values()];
   const scanning = createScanning(getPeripherals, () => availability === 'on');
@@ -53,31 +53,34 @@ export function createFakeBluetooth(initialAvailability: BluetoothAvailability =
 
     return new Promise((resolve, reject) => {
       const timers = createTimerGroup();
-      const attempt = { fail };
+      const attempt = { rejectAttempt };
 
-      function finish() {
+      function releaseAttempt() {
         timers.clear();
         connectAttempts.delete(attempt);
-        options.signal.removeEventListener('abort', cancel);
+        options.signal.removeEventListener('abort', cancelAttempt);
       }
 
-      function fail(error: Error) {
-        finish();
+      function rejectAttempt(error: Error) {
+        releaseAttempt();
         void Promise.resolve().then(() => options.onDisconnect());
         reject(error);
       }
 
-      function cancel() {
-        fail(new Error(`Connection to ${deviceId} was cancelled`));
+      function cancelAttempt() {
+        rejectAttempt(new Error(`Connection to ${deviceId} was cancelled`));
       }
 
       connectAttempts.add(attempt);
-      options.signal.addEventListener('abort', cancel);
-      timers.schedule(() => fail(new Error(`Connection to ${deviceId} timed out`)), options.timeoutMs);
-      timers.repeat(() => {
+      options.signal.addEventListener('abort', cancelAttempt);
+      timers.startTimeout(
+        () => rejectAttempt(new Error(`Connection to ${deviceId} timed out`)),
+        options.timeoutMs,
+      );
+      timers.startInterval(() => {
         const peripheral = peripherals.get(deviceId);
         if (!peripheral?.radio.isReachable()) return;
-        finish();
+        releaseAttempt();
         resolve(openLink(peripheral, options));
       }, CONNECT_INTERVAL_MS);
     });
@@ -90,7 +93,7 @@ export function createFakeBluetooth(initialAvailability: BluetoothAvailability =
       // The platforms can report lost links before the state change, which is the harder order for the app.
       const error = new Error('Bluetooth is unavailable');
       scanning.failScan(error);
-      [...connectAttempts].forEach((attempt) => attempt.fail(error));
+      [...connectAttempts].forEach((attempt) => attempt.rejectAttempt(error));
       [...connections].forEach((connection) => connection.close());
     }
     [...availabilityListeners].forEach((listener) => listener(availability));

@@ -60,7 +60,7 @@ export function createFakeHeartRateSensor({
     {
       advertisedServiceUuid: SERVICE_UUID,
       characteristics: hasBodySensorLocation ? [MEASUREMENT, locationCharacteristic] : [MEASUREMENT],
-      onConnect: (link) => link.timers.repeat(sendMeasurement, MEASUREMENT_INTERVAL_MS),
+      onConnect: (link) => link.timers.startInterval(sendMeasurement, MEASUREMENT_INTERVAL_MS),
     },
   );
 

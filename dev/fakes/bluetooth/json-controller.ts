@@ -104,7 +104,7 @@ export function createFakeJsonController({
     const nowMs = performance.now();
     lastReplyAtMs = Math.max(lastReplyAtMs, nowMs + peripheral.getConditions().acknowledgementDelayMs);
     const reply = new TextEncoder().encode(JSON.stringify({ ok }));
-    peripheral.radio.getLink()?.timers.schedule(() => sendRawReply(reply), lastReplyAtMs - nowMs);
+    peripheral.radio.getLink()?.timers.startTimeout(() => sendRawReply(reply), lastReplyAtMs - nowMs);
   }
 
   function receiveCommand(bytes: Uint8Array): WriteResponse {

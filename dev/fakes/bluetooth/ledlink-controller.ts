@@ -45,7 +45,7 @@ export function createFakeLedlinkController({
   function startStatusNotifications(link: PeripheralLink) {
     let lastStatusText = '';
     let notifiedAtMs = -Infinity;
-    link.timers.repeat(() => {
+    link.timers.startInterval(() => {
       if (peripheral.getConditions().isSilent) return;
       const status = firmware.encodeStatus();
       const isRepeatDue = performance.now() - notifiedAtMs >= STATUS_REPEAT_INTERVAL_MS;

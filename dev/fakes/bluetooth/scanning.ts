@@ -44,30 +44,30 @@ export function createScanning(getPeripherals: () => FakePeripheral[], isBluetoo
     const timers = createTimerGroup();
     const startError = findStartError();
     if (startError) {
-      timers.schedule(() => onError(startError), 0);
+      timers.startTimeout(() => onError(startError), 0);
       return timers.clear;
     }
 
-    function stop() {
+    function stopScan() {
       timers.clear();
-      if (failActiveScan === fail) failActiveScan = null;
+      if (failActiveScan === endScanWithError) failActiveScan = null;
     }
 
-    function fail(error: Error) {
-      stop();
+    function endScanWithError(error: Error) {
+      stopScan();
       onError(error);
     }
 
     const startedAtMs = performance.now();
     startTimesMs.push(startedAtMs);
-    failActiveScan = fail;
-    timers.repeat(() => {
+    failActiveScan = endScanWithError;
+    timers.startInterval(() => {
       const elapsedMs = performance.now() - startedAtMs;
       for (const packet of getPeripherals().flatMap((peripheral) => createPackets(peripheral, elapsedMs))) {
-        if (failActiveScan === fail) onAdvertisement(packet);
+        if (failActiveScan === endScanWithError) onAdvertisement(packet);
       }
     }, ADVERTISING_INTERVAL_MS);
-    return stop;
+    return stopScan;
   };
 
   return {

@@ -1,6 +1,6 @@
 export type TimerGroup = {
-  schedule(callback: () => void, delayMs: number): void;
-  repeat(callback: () => void, intervalMs: number): void;
+  startTimeout(callback: () => void, delayMs: number): void;
+  startInterval(callback: () => void, intervalMs: number): void;
   clear(): void;
 };
 
@@ -8,7 +8,7 @@ export type TimerGroup = {
 export function createTimerGroup(): TimerGroup {
   const timers = new Set<ReturnType<typeof setTimeout>>();
 
-  function schedule(callback: () => void, delayMs: number) {
+  function startTimeout(callback: () => void, delayMs: number) {
     const timer = setTimeout(() => {
       timers.delete(timer);
       callback();
@@ -16,10 +16,10 @@ export function createTimerGroup(): TimerGroup {
     timers.add(timer);
   }
 
-  function repeat(callback: () => void, intervalMs: number) {
-    schedule(() => {
+  function startInterval(callback: () => void, intervalMs: number) {
+    startTimeout(() => {
       // Rescheduled first, so that `callback` can clear the group.
-      repeat(callback, intervalMs);
+      startInterval(callback, intervalMs);
       callback();
     }, intervalMs);
   }
@@ -29,5 +29,5 @@ export function createTimerGroup(): TimerGroup {
     timers.clear();
   }
 
-  return { schedule, repeat, clear };
+  return { startTimeout, startInterval, clear };
 }

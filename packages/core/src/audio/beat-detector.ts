@@ -24,7 +24,7 @@ const MAX_THRESHOLD_RATIO = 4;
  */
 export function createBeatDetector() {
   const predictOnset = createOnsetPredictor();
-  const admitBeat = createBeatLimiter();
+  const tryRecordBeat = createBeatLimiter();
   let recentBands = [SILENT_AUDIO_FRAME.bands, SILENT_AUDIO_FRAME.bands];
   let meanScore = 0;
   let peakScore = 0;
@@ -54,7 +54,8 @@ export function createBeatDetector() {
       meanScore + THRESHOLD_POSITION * (peakScore - meanScore),
       MAX_THRESHOLD_RATIO * meanScore,
     );
-    const isBeat = score > threshold && timeMs - lastBeatTimeMs >= MIN_BEAT_INTERVAL_MS && admitBeat(timeMs);
+    const isBeat =
+      score > threshold && timeMs - lastBeatTimeMs >= MIN_BEAT_INTERVAL_MS && tryRecordBeat(timeMs);
     if (isBeat) lastBeatTimeMs = timeMs;
     return isBeat;
   };

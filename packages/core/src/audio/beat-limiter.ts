@@ -5,7 +5,7 @@ const MAX_BEATS_PER_SECOND = 3;
 export function createBeatLimiter() {
   const beatTimesMs = Array<number>(MAX_BEATS_PER_SECOND).fill(-Infinity);
 
-  return function admitBeat(timeMs: number): boolean {
+  return function tryRecordBeat(timeMs: number): boolean {
     if (timeMs - beatTimesMs[0] < 1000) return false;
     beatTimesMs.shift();
     beatTimesMs.push(timeMs);

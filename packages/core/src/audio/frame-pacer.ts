@@ -11,7 +11,7 @@ type FramePacer = {
 /** Spreads frames that arrive in batches to one every 50 ms, and drops those that have become stale. */
 export function createFramePacer(onFrame: (frame: AudioFrame) => void): FramePacer {
   // Dropping frames moves beats closer together, so the limit is applied again in real time.
-  const admitBeat = createBeatLimiter();
+  const tryRecordBeat = createBeatLimiter();
   let queue: AudioFrame[] = [];
   let deadlineMs = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -34,7 +34,7 @@ export function createFramePacer(onFrame: (frame: AudioFrame) => void): FramePac
     // Timers fire late, so the delay is measured to a deadline; a fixed one would fall below 20 Hz.
     deadlineMs += (missedCount + 1) * AUDIO_FRAME_INTERVAL_MS;
     timer = setTimeout(emitFrame, Math.ceil(deadlineMs - nowMs));
-    onFrame({ ...frame, isBeat: frame.isBeat && admitBeat(nowMs) });
+    onFrame({ ...frame, isBeat: frame.isBeat && tryRecordBeat(nowMs) });
   }
 
   return {
