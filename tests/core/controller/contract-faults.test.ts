@@ -18,6 +18,8 @@ const FAULT_CASES = [
   { fault: 'refusal', conditions: { isRejecting: true }, failure: 'rejected' },
 ];
 
+const MAX_RECONNECT_DELAY_MS = 8000;
+
 const MALFORMED_REPLIES = ['', '{', 'null', '[]', '{"ok":"yes"}', '\u0000\u00ff', 'x'.repeat(500)];
 
 describe.each(PROTOCOL_CASES)('$protocol', ({ createController }) => {
@@ -29,8 +31,8 @@ describe.each(PROTOCOL_CASES)('$protocol', ({ createController }) => {
     }
 
     test('a command is retried once, then reported', async () => {
-      const { changeSelection, startedWrites, failures, getState } = await connectAndStartFault();
-      changeSelection({ brightness: 90 });
+      const { changeOutput, startedWrites, failures, getState } = await connectAndStartFault();
+      changeOutput({ turnSignal: 'left' });
       await advanceTime(2010);
       expect(startedWrites).toHaveLength(2);
       expect(failures).toEqual([failure]);
@@ -51,7 +53,7 @@ describe.each(PROTOCOL_CASES)('$protocol', ({ createController }) => {
       changeSelection({ effectId: 'basic.solid', colorHex: '#FF0000' });
       await advanceTime(30_000);
       controller.resetConditions();
-      await advanceTime(4000);
+      await advanceTime(MAX_RECONNECT_DELAY_MS + 1000);
       expectControllerToShow(controller, getOutput());
       expect(getState()).toMatchObject({ isResponding: true });
     });

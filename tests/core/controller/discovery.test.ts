@@ -92,6 +92,44 @@ describe('with no remembered controller', () => {
   });
 });
 
+describe('with a remembered id that could not be read', () => {
+  test('a lone controller is offered and not connected', async () => {
+    const { getState, connectTimesMs } = startLink([createOwnController()], { canConnectUnasked: false });
+    await advanceTime(30_000);
+    expect(getState()).toMatchObject({ status: 'choosing', controllers: [{ id: 'own' }], isManual: false });
+    expect(connectTimesMs).toEqual([]);
+  });
+
+  test('a chosen controller is remembered by the next scan', async () => {
+    const { link, getState } = startLink([createOwnController()], { canConnectUnasked: false });
+    await advanceTime(2000);
+    link.chooseController('own');
+    await advanceTime(500);
+    link.reconnect();
+    await advanceTime(1000);
+    expect(getState().status).toBe('connected');
+  });
+});
+
+describe('an open chooser', () => {
+  test('signal strengths update without moving a row', async () => {
+    const own = createOwnController();
+    const { getState } = startLink([own, createStrangerController()]);
+    await advanceTime(2000);
+    own.setConditions({ rssi: -30 });
+    await advanceTime(500);
+    expect(getState()).toMatchObject({ controllers: [{ id: 'stranger' }, { id: 'own', rssi: -30 }] });
+  });
+
+  test('a later arrival is appended, however strong', async () => {
+    const { bluetooth, getState } = startLink([createOwnController(), createStrangerController()]);
+    await advanceTime(2000);
+    bluetooth.addPeripheral(createFakeJsonController({ id: 'late', rssi: -20 }));
+    await advanceTime(500);
+    expect(getState()).toMatchObject({ controllers: [{ id: 'stranger' }, { id: 'own' }, { id: 'late' }] });
+  });
+});
+
 describe('with a remembered controller', () => {
   test('it connects as soon as it is seen, among others', async () => {
     const { getState } = startLink([createStrangerController(), createOwnController()], {
@@ -121,7 +159,12 @@ describe('with a remembered controller', () => {
     const { link, controller, getState } = await connectLink(createOwnController());
     link.listControllers();
     await advanceTime(30_000);
-    expect(getState()).toMatchObject({ status: 'choosing', controllers: [{ id: 'own' }], isScanning: false });
+    expect(getState()).toMatchObject({
+      status: 'choosing',
+      controllers: [{ id: 'own' }],
+      isScanning: false,
+      isManual: true,
+    });
     expect(controller.isConnected()).toBe(false);
   });
 });

@@ -24,6 +24,8 @@ export const PROTOCOL_CASES = [
   { protocol: 'ledlink', createController: createFakeLedlinkController },
 ];
 
+export const STOP_TIMEOUT_MS = 1000;
+
 const INITIAL_OUTPUT: Output = {
   selection: { effectId: 'theme.aurora', colorHex: null, brightness: 60, speed: 40 },
   isPowerOn: true,
@@ -71,11 +73,14 @@ export function startLink(peripherals: FakePeripheral[], options: HarnessOptions
   const connectTimesMs: number[] = [];
   /** Logged when the link starts them, so it includes writes that never arrive. */
   const startedWrites: Uint8Array[] = [];
+  /** The index in `connectTimesMs` of the connection that carried each started write. */
+  const connectionIndexes = new WeakMap<Uint8Array, number>();
   let output = INITIAL_OUTPUT;
 
-  function logWrites(write: BleConnection['write']): BleConnection['write'] {
+  function logWrites(write: BleConnection['write'], connectionIndex: number): BleConnection['write'] {
     return (characteristic, bytes) => {
       startedWrites.push(bytes);
+      connectionIndexes.set(bytes, connectionIndex);
       return write(characteristic, bytes);
     };
   }
@@ -84,13 +89,14 @@ export function startLink(peripherals: FakePeripheral[], options: HarnessOptions
     transport: {
       ...bluetooth,
       async connect(id, connectOptions) {
+        const connectionIndex = connectTimesMs.length;
         connectTimesMs.push(performance.now());
         const connection = await bluetooth.connect(id, connectOptions);
         const { write, writeWithoutResponse } = connection;
         return {
           ...connection,
-          write: logWrites(write),
-          writeWithoutResponse: logWrites(writeWithoutResponse),
+          write: logWrites(write, connectionIndex),
+          writeWithoutResponse: logWrites(writeWithoutResponse, connectionIndex),
         };
       },
     },
@@ -114,6 +120,7 @@ export function startLink(peripherals: FakePeripheral[], options: HarnessOptions
     failures,
     connectTimesMs,
     startedWrites,
+    connectionIndexes,
     changeOutput,
     changeSelection: (changes: Partial<EffectSelection>) =>
       changeOutput({ selection: { ...output.selection, ...changes } }),
@@ -158,7 +165,7 @@ export function expectControllerToShow(controller: FakeController, output: Outpu
 
 export async function expectDisposeToReleaseEverything({ link, bluetooth }: Harness) {
   link.dispose();
-  await advanceTime(0);
+  await advanceTime(STOP_TIMEOUT_MS);
   expect(vi.getTimerCount()).toBe(0);
   expect(Object.entries(bluetooth.getResourceCounts()).filter(([, count]) => count > 0)).toEqual([]);
 }

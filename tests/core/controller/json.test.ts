@@ -122,6 +122,14 @@ describe('replies without an id', () => {
     expectControllerToShow(harness.controller, harness.getOutput());
   });
 
+  test('a brake whose reply is missing is sent again at once, not taken as acknowledged', async () => {
+    const harness = await connectJson();
+    await loseWrite(harness, () => harness.changeOutput({ isBraking: true }));
+    await advanceTime(2080);
+    // Five writes at 500 ms intervals, and the retry.
+    expect(harness.getWriteTexts()).toEqual(Array(6).fill('{"t":"bike","m":"brake"}'));
+  });
+
   test('a lost last chunk is sent again although the reply to a signal stood in for it', async () => {
     const harness = await connectJson();
     const result = harness.link.sendLayout(SAMPLE_LAYOUT, () => {});

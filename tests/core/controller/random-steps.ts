@@ -12,6 +12,8 @@ const ACTIONS = {
   sendSampleLayout: ({ link, jobs }) => jobs.push(link.sendLayout(SAMPLE_LAYOUT, () => {})),
   importLayout: ({ link, jobs }) => jobs.push(link.importLayout()),
   readRssi: ({ link, jobs }) => jobs.push(link.readRssi()),
+  enableProbe: ({ link }) => link.setLivenessProbeEnabled(true),
+  disableProbe: ({ link }) => link.setLivenessProbeEnabled(false),
   handleForeground: ({ link }) => link.handleForeground(),
   reconnect: ({ link }) => link.reconnect(),
   disconnect: ({ link }) => link.disconnect(),

@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
 import { createFakeHeartRateSensor, createFakeJsonController } from '../../../dev/fakes/bluetooth';
-import { advanceTime, FIRST_READING_MS, startMonitor } from './monitor-setup';
+import { advanceTime, connectSensors, FIRST_READING_MS, startMonitor } from './monitor-setup';
 
 it('lists only heart-rate devices', async () => {
   const strap = createFakeHeartRateSensor({ rssi: -70 });
@@ -71,4 +71,23 @@ it('ends when a sensor is chosen, and keeps the list in order', async () => {
   await advanceTime(FIRST_READING_MS);
   expect(getState().sensors.map(({ status }) => status)).toEqual(['available', 'connected']);
   expect(bluetooth.getResourceCounts().scans).toBe(0);
+});
+
+it('does not connect to the remembered sensor', async () => {
+  const strap = createFakeHeartRateSensor();
+  const { monitor, getState } = await connectSensors(strap);
+  monitor.stop();
+  monitor.findSensors();
+  await advanceTime(11_000);
+  expect(getState().sensors).toMatchObject([{ id: strap.id, status: 'available' }]);
+  expect(strap.isConnected()).toBe(false);
+});
+
+it('does not keep a later start from connecting to the remembered sensor', async () => {
+  const { monitor, getState } = await connectSensors(createFakeHeartRateSensor());
+  monitor.stop();
+  monitor.findSensors();
+  monitor.start();
+  await advanceTime(FIRST_READING_MS);
+  expect(getState().reading?.bpm).toBe(72);
 });

@@ -17,7 +17,7 @@ export type Scanner = {
 };
 
 type Watcher = { onDevices(devices: Advertisement[]): void; onError(error: Error): void };
-type Sighting = { device: Advertisement; seenAtMs: number };
+type ScanRecord = { device: Advertisement; seenAtMs: number };
 
 function mergeAdvertisements(previous: Advertisement, packet: Advertisement): Advertisement {
   const isKnownUuid = (uuid: string) => previous.serviceUuids.includes(uuid);
@@ -34,7 +34,7 @@ function mergeAdvertisements(previous: Advertisement, packet: Advertisement): Ad
 /** The only caller of `transport.scan`: one scan runs while there is at least one watcher. */
 export function createScanner(transport: Pick<BleTransport, 'scan'>): Scanner {
   const watchers = new Set<Watcher>();
-  const sightings = new Map<string, Sighting>();
+  const records = new Map<string, ScanRecord>();
   let startTimesMs: number[] = [];
   let stopTransportScan: Unsubscribe | null = null;
   /** Holds the deferred start, or the next publication while the scan runs. */
@@ -43,17 +43,17 @@ export function createScanner(transport: Pick<BleTransport, 'scan'>): Scanner {
   let hasChanges = false;
 
   function recordAdvertisement(packet: Advertisement) {
-    const previous = sightings.get(packet.id);
+    const previous = records.get(packet.id);
     const device = previous ? mergeAdvertisements(previous.device, packet) : packet;
-    sightings.set(packet.id, { device, seenAtMs: performance.now() });
+    records.set(packet.id, { device, seenAtMs: performance.now() });
     hasChanges = true;
   }
 
-  function removeExpiredSightings() {
+  function removeExpiredRecords() {
     const oldestAllowedMs = performance.now() - DEVICE_EXPIRY_MS;
-    for (const [id, { seenAtMs }] of sightings) {
+    for (const [id, { seenAtMs }] of records) {
       if (seenAtMs >= oldestAllowedMs) continue;
-      sightings.delete(id);
+      records.delete(id);
       hasChanges = true;
     }
   }
@@ -68,10 +68,10 @@ export function createScanner(transport: Pick<BleTransport, 'scan'>): Scanner {
   function publishDevices() {
     if (scanError) return publishError(scanError);
     timer = setTimeout(publishDevices, PUBLISH_INTERVAL_MS);
-    removeExpiredSightings();
+    removeExpiredRecords();
     if (!hasChanges) return;
     hasChanges = false;
-    const devices = Array.from(sightings.values(), ({ device }) => device);
+    const devices = Array.from(records.values(), ({ device }) => device);
     for (const watcher of [...watchers]) {
       if (watchers.has(watcher)) watcher.onDevices(devices);
     }
@@ -96,7 +96,7 @@ export function createScanner(transport: Pick<BleTransport, 'scan'>): Scanner {
     stopTransportScan?.();
     stopTransportScan = null;
     scanError = null;
-    sightings.clear();
+    records.clear();
   }
 
   return {

@@ -1,3 +1,6 @@
+/** The part of the MTU that a write or a notification cannot use for its payload. */
+export const ATT_HEADER_BYTES = 3;
+
 export type Unsubscribe = () => void;
 
 /** `pending` covers start-up, an adapter reset and an open permission dialog; it does not mean off. */

@@ -1,6 +1,12 @@
+import { areBytesEqual } from './bytes';
+import type { DeliveryStatus } from './delivery-status';
 import type { WriteResult } from './gatt-client';
-import type { DeliveryFailure } from './link-types';
-import { createOperationScheduler, type Operation, type Transmission } from './operation-scheduler';
+import {
+  createOperationScheduler,
+  createSingleAttempt,
+  type Operation,
+  type Transmission,
+} from './operation-scheduler';
 import type { Command, RunJobStep } from './protocol';
 import type { Timers } from './timers';
 
@@ -11,42 +17,48 @@ const MAX_LIVE_AGE_MS = 250;
 
 type CommandQueueOptions = {
   timers: Timers;
+  deliveryStatus: DeliveryStatus;
   transmit(command: Command): Transmission<WriteResult>;
-  onRespondingChange(isResponding: boolean): void;
-  /** Called once, and again only after every setting has been delivered. */
-  onDeliveryFailure(failure: DeliveryFailure): void;
 };
 
 export type CommandQueue = {
   /** Each command replaces a pending or retrying one with the same key. */
   enqueue(commands: Command[]): void;
+  /** Sends the newest command for `key` again, unless it is unanswered. */
+  resendSetting(key: string): void;
   cancel(key: string): void;
   isPending(key: string): boolean;
   runJobStep: RunJobStep;
-  /** Sends every setting again within `RESEND_DELAY_MS`. */
+  /** Sends every setting each `RESEND_DELAY_MS`, until that long has passed without another request. */
   requestResync(): void;
-  dispose(): void;
+  /**
+   * Drops what is pending and accepts nothing more. Each of `finalCommands` is sent once, unless the controller
+   * has acknowledged that value. Resolves when they are answered or have timed out.
+   */
+  close(finalCommands: Command[]): Promise<unknown>;
 };
 
 /** Delivers the newest command of each setting, however long the controller takes to answer again. */
 export function createCommandQueue(options: CommandQueueOptions): CommandQueue {
+  const { timers, deliveryStatus, transmit } = options;
   const scheduler = createOperationScheduler();
   const newestCommands = new Map<string, Command>();
+  const acknowledgedCommands = new WeakSet<Command>();
   /** Consecutive failures by key, not by command, so that repeats cannot hide a silent controller. */
   const failureCounts = new Map<string, number>();
-  const undeliveredKeys = new Set<string>();
-  let remainingResyncCount = 0;
+  /** null while no resync is due. */
+  let lastResyncRequestMs: number | null = null;
   let isResendScheduled = false;
-  let isDisposed = false;
+  let isClosed = false;
 
   function createOperation(command: Command): Operation {
     const { key, priority } = command;
     if (priority === 'live') {
       const deadlineMs = performance.now() + MAX_LIVE_AGE_MS;
-      return { key, priority, deadlineMs, start: () => options.transmit(command) };
+      return { key, priority, deadlineMs, start: () => transmit(command) };
     }
     const start = () => {
-      const transmission = options.transmit(command);
+      const transmission = transmit(command);
       void transmission.result.then((failure) => handleResult(command, failure));
       return transmission;
     };
@@ -54,7 +66,7 @@ export function createCommandQueue(options: CommandQueueOptions): CommandQueue {
   }
 
   function handleResult(command: Command, failure: WriteResult) {
-    if (isDisposed) return;
+    if (isClosed) return;
     const { key, followUpKey } = command;
     const isNewest = newestCommands.get(key) === command;
     const failureCount = failure ? (failureCounts.get(key) ?? 0) + 1 : 0;
@@ -65,38 +77,40 @@ export function createCommandQueue(options: CommandQueueOptions): CommandQueue {
     if (followUpKey) nextKeys.push(followUpKey);
     scheduler.prepend(nextKeys.flatMap((nextKey) => newestCommands.get(nextKey) ?? []).map(createOperation));
 
-    if (!failure) {
-      if (isNewest) undeliveredKeys.delete(key);
-      options.onRespondingChange(true);
-    } else if (isFinalFailure) {
-      handleFinalFailure(key, failure);
+    if (!failure && isNewest) {
+      acknowledgedCommands.add(command);
+      deliveryStatus.recordDelivery(key);
+    } else if (failure && isFinalFailure) {
+      scheduleResend();
+      deliveryStatus.recordFailure(command, failure);
     }
   }
 
-  function handleFinalFailure(key: string, failure: DeliveryFailure) {
-    const isFirstOfBurst = undeliveredKeys.size === 0;
-    undeliveredKeys.add(key);
-    scheduleResend();
-    options.onRespondingChange(false);
-    if (isFirstOfBurst) options.onDeliveryFailure(failure);
-  }
-
-  function resendSettings() {
-    const isDue = ({ key, isSentOnce }: Command) =>
-      undeliveredKeys.has(key) || (remainingResyncCount > 0 && !isSentOnce);
+  function resendCommands(isDue: (command: Command) => boolean) {
     const commands = [...newestCommands.values()].filter(
       (command) => isDue(command) && !scheduler.isUnanswered(command.key),
     );
-    isResendScheduled = false;
-    remainingResyncCount = Math.max(0, remainingResyncCount - 1);
-    if (remainingResyncCount > 0) scheduleResend();
     scheduler.append(commands.map(createOperation));
+  }
+
+  function resendDueSettings() {
+    isResendScheduled = false;
+    const isResync = lastResyncRequestMs !== null;
+    // Soon after a request, a late reply can still stand in for a lost write, so another resync must follow.
+    if (performance.now() - (lastResyncRequestMs ?? -Infinity) < RESEND_DELAY_MS) scheduleResend();
+    else lastResyncRequestMs = null;
+    resendCommands(({ key, isSentOnce }) => deliveryStatus.isUndelivered(key) || (isResync && !isSentOnce));
   }
 
   function scheduleResend() {
     if (isResendScheduled) return;
     isResendScheduled = true;
-    options.timers.setTimeout(resendSettings, RESEND_DELAY_MS);
+    timers.setTimeout(resendDueSettings, RESEND_DELAY_MS);
+  }
+
+  function isValueAcknowledged({ key, bytes }: Command): boolean {
+    const newest = newestCommands.get(key);
+    return newest !== undefined && acknowledgedCommands.has(newest) && areBytesEqual(newest.bytes, bytes);
   }
 
   return {
@@ -106,25 +120,26 @@ export function createCommandQueue(options: CommandQueueOptions): CommandQueue {
       }
       scheduler.append(commands.map(createOperation));
     },
+    resendSetting: (key) => resendCommands((command) => command.key === key),
     cancel: scheduler.cancel,
     isPending: scheduler.isPending,
-    runJobStep: (startStep) =>
-      new Promise((resolve) => {
-        const start = () => {
-          const transmission = startStep();
-          resolve(transmission.result);
-          return transmission;
-        };
-        scheduler.append([{ key: 'job', priority: 'normal', start }]);
-      }),
+    runJobStep(startStep) {
+      const { operation, result } = createSingleAttempt('job', 'normal', startStep);
+      scheduler.append([operation]);
+      return result;
+    },
     requestResync() {
-      // A resync that is already scheduled may start while late replies still arrive, so another follows it.
-      remainingResyncCount = isResendScheduled ? 2 : 1;
+      lastResyncRequestMs = performance.now();
       scheduleResend();
     },
-    dispose() {
-      isDisposed = true;
-      scheduler.dispose();
+    close(finalCommands) {
+      isClosed = true;
+      // The `brake` priority keeps them in order, and waits for no earlier reply.
+      const attempts = finalCommands
+        .filter((command) => !isValueAcknowledged(command))
+        .map((command) => createSingleAttempt(command.key, 'brake', () => transmit(command)));
+      scheduler.close(attempts.map(({ operation }) => operation));
+      return Promise.all(attempts.map(({ result }) => result));
     },
   };
 }

@@ -1,11 +1,11 @@
-import { CONNECT_TIMEOUT_MS, getReconnectDelayMs } from '../bluetooth/backoff';
+import { startReconnectLoop } from '../bluetooth/reconnect-loop';
 import type { BleConnection, BleTransport } from '../bluetooth/transport';
-import { openSession, type Session, type SessionListeners } from './session';
+import { openSession, type ConnectedState, type Session, type SessionListeners } from './session';
 import { SUPPORTED_PROTOCOLS } from './supported-protocols';
-import { createTimers, type CancelTimer } from './timers';
 
 /** Fits a 180-byte JSON message and the longest LEDLINK layout. */
 const REQUESTED_MTU = 185;
+const STOP_TIMEOUT_MS = 1000;
 
 export type ConnectionTarget = { id: string; name: string };
 
@@ -19,76 +19,78 @@ type ConnectorOptions = SessionListeners & {
   onIncompatible(name: string): void;
 };
 
-export type Connector = { skipBackoffDelay(): void; stop(): void };
+export type Connector = {
+  skipBackoffDelay(): void;
+  /** Ends the brake, the signal and the test, and disconnects within `STOP_TIMEOUT_MS`. No listener is called. */
+  stopGracefully(): void;
+  stopImmediately(): void;
+};
 
-/** Connects to one controller by id, without a scan, and reconnects with backoff until stopped. */
+/** Opens a session on each connection to one controller, until stopped. */
 export function startConnector(options: ConnectorOptions): Connector {
-  const { transport, target, onStateChange, onDeliveryFailure } = options;
-  const timers = createTimers();
+  const { transport, target, onDeliveryFailure } = options;
   let name = target.name;
-  let attemptIndex = 0;
-  let attempt: AbortController;
-  let cancelBackoffDelay: CancelTimer | null = null;
+  let session: Session | null = null;
+  let wasResponding = true;
+  let stopTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function stop() {
-    timers.dispose();
-    cancelBackoffDelay = null;
-    attempt.abort();
+  const reconnectLoop = startReconnectLoop({
+    transport,
+    deviceId: target.id,
+    mtu: REQUESTED_MTU,
+    onConnect: startSession,
+    onClose() {
+      session = null;
+      if (stopTimer === undefined) options.onClose(name);
+      else stopImmediately();
+    },
+  });
+
+  function stopImmediately() {
+    clearTimeout(stopTimer);
+    session = null;
+    reconnectLoop.stop();
   }
 
-  function endAttempt(endedAttempt: AbortController) {
-    if (endedAttempt.signal.aborted) return;
-    endedAttempt.abort();
-    cancelBackoffDelay = timers.setTimeout(startAttempt, getReconnectDelayMs(attemptIndex++));
-    options.onClose(name);
+  function handleStateChange(state: ConnectedState) {
+    wasResponding = state.isResponding;
+    if (state.isResponding) reconnectLoop.resetBackoff();
+    options.onStateChange(state);
   }
 
-  async function adoptConnection(connection: BleConnection, signal: AbortSignal) {
-    if (signal.aborted) return connection.disconnect();
-    signal.addEventListener('abort', () => void connection.disconnect());
+  async function startSession(connection: BleConnection, signal: AbortSignal) {
     name = connection.name ?? name;
     const protocol = SUPPORTED_PROTOCOLS.find(({ commandCharacteristic }) =>
       connection.hasCharacteristic(commandCharacteristic),
     );
     if (!protocol) {
-      stop();
+      stopImmediately();
       return options.onIncompatible(name);
     }
-    const listeners = { onStateChange, onDeliveryFailure };
-    const session = await openSession({ id: target.id, name, protocol, connection, signal, ...listeners });
+    const openedSession = await openSession({
+      id: target.id,
+      name,
+      protocol,
+      connection,
+      signal,
+      wasResponding,
+      onStateChange: handleStateChange,
+      onDeliveryFailure,
+      onStall: reconnectLoop.dropConnection,
+    });
     if (signal.aborted) return;
-    attemptIndex = 0;
+    session = openedSession;
+    if (wasResponding) reconnectLoop.resetBackoff();
     options.onOpen(session);
   }
 
-  function startAttempt() {
-    const newAttempt = new AbortController();
-    const { signal } = newAttempt;
-    const endNewAttempt = () => endAttempt(newAttempt);
-    attempt = newAttempt;
-    cancelBackoffDelay = null;
-    // The transport's own timeout covers the link only; service discovery can hang after it.
-    const cancelTimeout = timers.setTimeout(endNewAttempt, CONNECT_TIMEOUT_MS);
-    transport
-      .connect(target.id, {
-        timeoutMs: CONNECT_TIMEOUT_MS,
-        mtu: REQUESTED_MTU,
-        signal,
-        onDisconnect: endNewAttempt,
-      })
-      .finally(cancelTimeout)
-      .then((connection) => adoptConnection(connection, signal))
-      .catch(endNewAttempt);
-  }
-
-  startAttempt();
-
   return {
-    skipBackoffDelay() {
-      if (!cancelBackoffDelay) return;
-      cancelBackoffDelay();
-      startAttempt();
+    skipBackoffDelay: reconnectLoop.skipBackoffDelay,
+    stopGracefully() {
+      if (!session) return stopImmediately();
+      stopTimer = setTimeout(stopImmediately, STOP_TIMEOUT_MS);
+      void session.close().then(stopImmediately);
     },
-    stop,
+    stopImmediately,
   };
 }

@@ -22,6 +22,12 @@ type DiscoveryOptions = {
   onEnd(state: ConnectionState): void;
 };
 
+/** Updates the `listed` rows in place and appends new ones, so that no row moves under a finger. */
+function mergeControllers(listed: NearbyController[], found: NearbyController[]): NearbyController[] {
+  const controllersById = new Map([...listed, ...found].map((controller) => [controller.id, controller]));
+  return [...controllersById.values()];
+}
+
 /** Runs one scan and decides which controller to use. No callback runs before it returns. */
 export function startDiscovery(options: DiscoveryOptions): Unsubscribe {
   const { scanner, rememberedId, canConnectUnasked, isManual } = options;
@@ -74,7 +80,8 @@ export function startDiscovery(options: DiscoveryOptions): Unsubscribe {
     if (remembered) return selectController(createNearbyController(remembered));
 
     devices = newDevices;
-    controllers = listCompatibleControllers(devices);
+    const found = listCompatibleControllers(devices);
+    controllers = phase === 'listing' ? mergeControllers(controllers, found) : found;
     if (phase === 'starting') {
       phase = isManual ? 'listing' : 'searching';
       timers.setTimeout(endScan, SCAN_DURATION_MS);

@@ -20,6 +20,10 @@ export type ControllerInfo = {
   unlitSides: Side[] | null;
 };
 
+/**
+ * After a scan that missed the remembered controller, attempts to connect to it by id continue in `notFound`,
+ * `incompatible` and a `choosing` that is not manual. Any of these can therefore turn into `connected`.
+ */
 export type ConnectionState =
   /** Disconnected by the user. */
   | { status: 'idle' }
@@ -31,7 +35,10 @@ export type ConnectionState =
   | { status: 'choosing'; controllers: NearbyController[]; isScanning: boolean; isManual: boolean }
   | { status: 'connecting'; name: string }
   | { status: 'reconnecting'; name: string }
-  /** `isResponding` is false from a command's final failure until the next acknowledgement. */
+  /**
+   * `isResponding` is false while a bike command is undelivered or any setting is unanswered, in both cases after
+   * its retry. A reconnect keeps it false until the first acknowledgement.
+   */
   | { status: 'connected'; controller: ControllerInfo; isResponding: boolean }
   | { status: 'notFound' }
   | { status: 'incompatible'; name: string }
@@ -66,12 +73,13 @@ export type ControllerLink = {
   readRssi(): Promise<number | null>;
   /** Scans again, as at launch. Also ends the `idle` state. */
   reconnect(): void;
-  /** Enters `idle` and stops automatic reconnection. */
+  /** Enters `idle` and stops automatic reconnection. A brake, a signal or a test is ended first, within 1 s. */
   disconnect(): void;
-  /** Drops the current controller and enters `choosing`, whatever the number of controllers found. */
+  /** Drops the current controller as `disconnect` does, and enters `choosing` however many are found. */
   listControllers(): void;
   chooseController(id: string): void;
   /** Skips the remaining backoff delay. Does nothing when connected or `idle`. */
   handleForeground(): void;
+  /** Drops the current controller as `disconnect` does. No timer remains after 1 s. */
   dispose(): void;
 };

@@ -34,9 +34,12 @@ export function createControllerLink(options: ControllerLinkOptions): Controller
   let rememberedId = options.lastControllerId;
   let output: Output | null = null;
   let isDisconnectedByUser = false;
+  let isProbeEnabled = false;
   let isDisposed = false;
   let stopDiscovery: Unsubscribe | null = null;
   let connector: Connector | null = null;
+  /** The previous connector, which may still be ending a brake, a signal or a test. */
+  let stoppingConnector: Connector | null = null;
   let session: Session | null = null;
 
   /** Call it last in a transition: the listener may call back into the link. */
@@ -48,13 +51,26 @@ export function createControllerLink(options: ControllerLinkOptions): Controller
 
   function stopBluetoothActivity() {
     stopDiscovery?.();
-    connector?.stop();
+    connector?.stopImmediately();
     stopDiscovery = connector = session = null;
   }
 
-  /** While `isSilent`, failed attempts leave the state as it is. */
-  function connectToTarget(target: ConnectionTarget, { isSilent }: { isSilent: boolean }) {
+  /** For a user action after which nothing could end a brake, a signal or a test on the jacket. */
+  function releaseController() {
+    if (!connector) return;
+    connector.stopGracefully();
+    stoppingConnector = connector;
+    connector = session = null;
+  }
+
+  /** With `isBackgroundAttempt`, failed attempts leave the state as it is. */
+  function connectToTarget(
+    target: ConnectionTarget,
+    { isBackgroundAttempt }: { isBackgroundAttempt: boolean },
+  ) {
     stopBluetoothActivity();
+    // Links are addressed by device id, so a late disconnect would end the new connection.
+    stoppingConnector?.stopImmediately();
     connector = startConnector({
       transport,
       target,
@@ -63,6 +79,7 @@ export function createControllerLink(options: ControllerLinkOptions): Controller
       onOpen(openedSession) {
         session = openedSession;
         rememberedId = target.id;
+        session.setLivenessProbeEnabled(isProbeEnabled);
         if (output) session.setOutput(output);
         setState(session.getState());
       },
@@ -70,14 +87,14 @@ export function createControllerLink(options: ControllerLinkOptions): Controller
         const wasConnected = session !== null;
         session = null;
         if (availability !== 'on') restartLink();
-        else if (wasConnected || !isSilent) setState({ status: 'reconnecting', name });
+        else if (wasConnected || !isBackgroundAttempt) setState({ status: 'reconnecting', name });
       },
       onIncompatible: (name) => setState({ status: 'incompatible', name }),
     });
   }
 
   function selectController(target: ConnectionTarget) {
-    connectToTarget(target, { isSilent: false });
+    connectToTarget(target, { isBackgroundAttempt: false });
     setState({ status: 'connecting', name: target.name });
   }
 
@@ -95,7 +112,7 @@ export function createControllerLink(options: ControllerLinkOptions): Controller
       onSelect: selectController,
       onEnd(finalState) {
         if (rememberedId !== null && !isManual) {
-          connectToTarget({ id: rememberedId, name: UNNAMED_CONTROLLER }, { isSilent: true });
+          connectToTarget({ id: rememberedId, name: UNNAMED_CONTROLLER }, { isBackgroundAttempt: true });
         }
         setState(finalState);
       },
@@ -119,7 +136,10 @@ export function createControllerLink(options: ControllerLinkOptions): Controller
       session?.setOutput(output);
     },
     sendAudioFrame: (frame) => session?.sendAudioFrame(frame),
-    setLivenessProbeEnabled() {},
+    setLivenessProbeEnabled(isEnabled) {
+      isProbeEnabled = isEnabled;
+      session?.setLivenessProbeEnabled(isEnabled);
+    },
     sendLayout: async (layout, onProgress) => session?.sendLayout(layout, onProgress) ?? SEND_DISCONNECTED,
     importLayout: async () => session?.importLayout() ?? IMPORT_DISCONNECTED,
     readRssi: async () => session?.readRssi() ?? null,
@@ -129,10 +149,12 @@ export function createControllerLink(options: ControllerLinkOptions): Controller
     },
     disconnect() {
       isDisconnectedByUser = true;
+      releaseController();
       restartLink();
     },
     listControllers() {
       isDisconnectedByUser = false;
+      releaseController();
       restartLink({ isManual: true });
     },
     chooseController(id) {
@@ -147,6 +169,7 @@ export function createControllerLink(options: ControllerLinkOptions): Controller
     dispose() {
       isDisposed = true;
       stopWatchingAvailability();
+      releaseController();
       stopBluetoothActivity();
     },
   };

@@ -26,8 +26,25 @@ type OperationScheduler = {
   cancel(key: string): void;
   isPending(key: string): boolean;
   isUnanswered(key: string): boolean;
-  dispose(): void;
+  /** Replaces every pending operation with `finalOperations`, and ignores later additions. */
+  close(finalOperations: Operation[]): void;
 };
+
+/** `result` is that of the operation's transmission. It stays pending if the operation never starts. */
+export function createSingleAttempt<Result>(
+  key: string,
+  priority: Priority,
+  startTransmission: () => Transmission<Result>,
+): { operation: Operation; result: Promise<Result> } {
+  let resolveResult: (result: Promise<Result>) => void;
+  const result = new Promise<Result>((resolve) => (resolveResult = resolve));
+  const start = () => {
+    const transmission = startTransmission();
+    resolveResult(transmission.result);
+    return transmission;
+  };
+  return { operation: { key, priority, start }, result };
+}
 
 function getRank({ priority }: Operation): number {
   return PRIORITIES.indexOf(priority);
@@ -38,7 +55,7 @@ export function createOperationScheduler(): OperationScheduler {
   const unanswered = new Set<Operation>();
   let pending: Operation[] = [];
   let isGattBusy = false;
-  let isDisposed = false;
+  let isClosed = false;
 
   /** JSON replies carry no id, so only urgent writes overlap freely, and live data only other live data. */
   function isBlockedBy(operation: Operation, earlier: Operation): boolean {
@@ -48,7 +65,7 @@ export function createOperationScheduler(): OperationScheduler {
   }
 
   function startNextOperation() {
-    if (isGattBusy || isDisposed) return;
+    if (isGattBusy) return;
     const nowMs = performance.now();
     pending = pending.filter(({ deadlineMs = Infinity }) => nowMs <= deadlineMs);
     if (pending.length === 0) return;
@@ -75,6 +92,7 @@ export function createOperationScheduler(): OperationScheduler {
 
   return {
     append(operations) {
+      if (isClosed) return;
       for (const operation of operations) {
         const index = pending.findIndex(({ key }) => key === operation.key);
         if (index === -1) pending.push(operation);
@@ -83,6 +101,7 @@ export function createOperationScheduler(): OperationScheduler {
       startNextOperation();
     },
     prepend(operations) {
+      if (isClosed) return;
       for (const { key } of operations) cancel(key);
       pending.unshift(...operations);
       startNextOperation();
@@ -90,8 +109,10 @@ export function createOperationScheduler(): OperationScheduler {
     cancel,
     isPending: (key) => pending.some((operation) => operation.key === key),
     isUnanswered: (key) => [...unanswered].some((operation) => operation.key === key),
-    dispose() {
-      isDisposed = true;
+    close(finalOperations) {
+      isClosed = true;
+      pending = finalOperations;
+      startNextOperation();
     },
   };
 }

@@ -46,6 +46,8 @@ export type Driver = {
   open(): Promise<ControllerDetails>;
   /** Returns the whole of `output`, one command per setting. */
   encodeOutput(output: Output): Command[];
+  /** Returns the commands that end the test, the brake and the signal, in the order of sending. */
+  encodeStopCommands(): Command[];
   encodeAudioFrame(frame: AudioFrame): Command;
   transmit(command: Command): Transmission<WriteResult>;
   /** Makes one attempt. Resolves to null on success. */
@@ -59,5 +61,7 @@ export type Protocol = {
   name: ProtocolName;
   /** Its service UUID identifies the protocol in an advertisement. */
   commandCharacteristic: Characteristic;
+  /** The key of the setting that the liveness probe repeats. A repeat must change nothing that is shown. */
+  probeKey: string;
   createDriver(context: DriverContext): Driver;
 };

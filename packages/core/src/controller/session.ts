@@ -1,5 +1,6 @@
 import type { BleConnection } from '../bluetooth/transport';
 import { createCommandQueue, type CommandQueue } from './command-queue';
+import { createDeliveryStatus } from './delivery-status';
 import { createGattClient } from './gatt-client';
 import { getLayoutLimitations } from './layout-limitations';
 import type {
@@ -11,13 +12,15 @@ import type {
   SendLayoutResult,
 } from './link-types';
 import { createOutputSender, type OutputSender } from './output-sender';
-import type { ControllerDetails, Protocol } from './protocol';
-import { createTimers } from './timers';
+import type { Command, ControllerDetails, Protocol } from './protocol';
+import { createTimers, type CancelTimer } from './timers';
 
 export const SEND_DISCONNECTED: SendLayoutResult = { isSent: false, failure: 'disconnected' };
 export const IMPORT_DISCONNECTED: ImportLayoutResult = { layout: null, failure: 'disconnected' };
 
-type ConnectedState = Extract<ConnectionState, { status: 'connected' }>;
+const LIVENESS_PROBE_INTERVAL_MS = 2000;
+
+export type ConnectedState = Extract<ConnectionState, { status: 'connected' }>;
 
 export type SessionListeners = {
   onStateChange(state: ConnectedState): void;
@@ -29,36 +32,52 @@ type SessionOptions = SessionListeners & {
   name: string;
   protocol: Protocol;
   connection: BleConnection;
-  /** Aborting closes the session. The caller disconnects. */
+  /** Aborting releases the session at once. The caller disconnects. */
   signal: AbortSignal;
+  /** The last `isResponding` of the previous session with this controller; true for the first. */
+  wasResponding: boolean;
+  /** GATT operations no longer complete. The caller must end the connection. */
+  onStall(): void;
 };
 
 /** Everything that lives exactly as long as one connection. */
 export type Session = OutputSender &
-  Pick<ControllerLink, 'sendLayout' | 'importLayout' | 'readRssi'> & { getState(): ConnectedState };
+  Pick<ControllerLink, 'sendLayout' | 'importLayout' | 'readRssi' | 'setLivenessProbeEnabled'> & {
+    getState(): ConnectedState;
+    /** Ends the brake, the signal and the test, and sends nothing else. Abort `signal` once it resolves. */
+    close(): Promise<unknown>;
+  };
 
 /** Rejects if the protocol's handshake fails. */
 export async function openSession(options: SessionOptions): Promise<Session> {
-  const { id, name, protocol, connection, signal } = options;
+  const { id, name, protocol, connection, signal, wasResponding } = options;
   const timers = createTimers();
-  const gatt = createGattClient(connection, timers);
   const interruptions = new Set<() => void>();
   let lastJob: Promise<unknown> = Promise.resolve();
   let details: ControllerDetails;
-  let isResponding = true;
+  let isResponding = wasResponding;
+  let isClosed = false;
+  let cancelProbe: CancelTimer | null = null;
 
   const getController = (): ControllerInfo => ({ id, name, protocol: protocol.name, ...details });
   const getState = (): ConnectedState => ({ status: 'connected', controller: getController(), isResponding });
 
-  const queue: CommandQueue = createCommandQueue({
-    timers,
-    transmit: (command) => driver.transmit(command),
+  const deliveryStatus = createDeliveryStatus({
+    wasResponding,
     onDeliveryFailure: options.onDeliveryFailure,
     onRespondingChange(isNowResponding) {
-      if (isNowResponding === isResponding) return;
       isResponding = isNowResponding;
       options.onStateChange(getState());
     },
+  });
+  const gatt = createGattClient(connection, timers, () => {
+    if (!isClosed) deliveryStatus.recordStall();
+    options.onStall();
+  });
+  const queue: CommandQueue = createCommandQueue({
+    timers,
+    deliveryStatus,
+    transmit: (command) => driver.transmit(command),
   });
   const driver = protocol.createDriver({
     connection,
@@ -68,15 +87,20 @@ export async function openSession(options: SessionOptions): Promise<Session> {
     requestResync: queue.requestResync,
     onDetailsChange(newDetails) {
       details = newDetails;
-      if (!signal.aborted) options.onStateChange(getState());
+      if (!isClosed) options.onStateChange(getState());
     },
   });
 
-  signal.addEventListener('abort', () => {
-    timers.dispose();
-    queue.dispose();
-    driver.close();
+  function closeQueue(finalCommands: Command[]) {
+    isClosed = true;
     for (const interrupt of interruptions) interrupt();
+    return queue.close(finalCommands);
+  }
+
+  signal.addEventListener('abort', () => {
+    void closeQueue([]);
+    timers.dispose();
+    driver.close();
   });
 
   /** Closing cancels every timeout, so `promise` may never settle after it. */
@@ -100,12 +124,24 @@ export async function openSession(options: SessionOptions): Promise<Session> {
   return {
     ...createOutputSender(driver, queue, timers),
     getState,
+    close: () => closeQueue(driver.encodeStopCommands()),
+    setLivenessProbeEnabled(isEnabled) {
+      if (isEnabled) {
+        cancelProbe ??= timers.setInterval(
+          () => queue.resendSetting(protocol.probeKey),
+          LIVENESS_PROBE_INTERVAL_MS,
+        );
+      } else {
+        cancelProbe?.();
+        cancelProbe = null;
+      }
+    },
     async sendLayout(layout, onProgress) {
       if (getLayoutLimitations(layout, getController()).some(({ isBlocking }) => isBlocking)) {
         return { isSent: false, failure: 'unsupported' };
       }
       const reportProgress = (fraction: number) => {
-        if (!signal.aborted) onProgress(fraction);
+        if (!isClosed) onProgress(fraction);
       };
       return runJob<SendLayoutResult>(async () => {
         const failure = await driver.sendLayout(layout, reportProgress);

@@ -1,8 +1,7 @@
 import type { AudioFrame } from '../audio/audio-frame';
-import { clampValue, wrapValue } from './math';
+import { clampBpm } from '../heart-rate/bpm-range';
+import { wrapValue } from './math';
 
-const MIN_BPM = 30;
-const MAX_BPM = 220;
 const AUDIO_TIMEOUT_MS = 2000;
 /** Fractions of full scale per second. */
 const LEVEL_FALL_RATE = 2.5;
@@ -49,7 +48,7 @@ const SILENCE: MusicState = {
 };
 
 export function getPulseIntervalMs(bpm: number): number {
-  return 60_000 / clampValue(bpm, MIN_BPM, MAX_BPM);
+  return 60_000 / clampBpm(bpm);
 }
 
 function decayMusicState(state: MusicState, elapsedMs: number): MusicState {

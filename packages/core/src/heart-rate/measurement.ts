@@ -1,5 +1,4 @@
-const MIN_BPM = 30;
-const MAX_BPM = 220;
+import { clampBpm } from './bpm-range';
 
 const FLAG_UINT16 = 0b001;
 const FLAG_CONTACT_DETECTED = 0b010;
@@ -13,5 +12,5 @@ export function parseHeartRateMeasurement(bytes: Uint8Array): number | null {
   if (flags & FLAG_CONTACT_SUPPORTED && !(flags & FLAG_CONTACT_DETECTED)) return null;
 
   const bpm = isUint16 ? bytes[1] | (bytes[2] << 8) : bytes[1];
-  return bpm === 0 ? null : Math.min(MAX_BPM, Math.max(MIN_BPM, bpm));
+  return bpm === 0 ? null : clampBpm(bpm);
 }

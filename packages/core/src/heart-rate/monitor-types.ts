@@ -32,14 +32,14 @@ export type HeartRateState = {
 
 export type HeartRateMonitor = {
   getState(): HeartRateState;
-  /** Connects to the remembered sensor, if there is one. Does nothing if already started. */
+  /** Connects to the remembered sensor, unless a sensor is already connected or connecting. */
   start(): void;
-  /** Starts the monitor, and searches for 10 s. */
+  /** Searches for 10 s. Connects to nothing. */
   findSensors(): void;
-  /** Starts the monitor and ends the search. Once connected, `id` replaces a device with the same source. */
+  /** Ends the search and connects. Once connected, `id` replaces a device with the same source. */
   chooseSensor(id: string): void;
-  /** Disconnects and forgets `id`, or every sensor if it is omitted. */
-  forgetSensor(id?: string): void;
+  /** Disconnects and forgets every sensor. */
+  forgetSensors(): void;
   /** Releases every connection, scan and timer. The sensor stays remembered, and `start` may follow. */
   stop(): void;
 };

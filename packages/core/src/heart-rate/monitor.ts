@@ -86,18 +86,21 @@ export function createHeartRateMonitor(options: HeartRateMonitorOptions): HeartR
     publishState();
   }
 
-  function start() {
-    if (stopWatchingAvailability) return;
-    if (lastSensorId !== null) addLink(lastSensorId);
-    stopWatchingAvailability = transport.watchAvailability(handleAvailability);
+  function watchAvailability() {
+    stopWatchingAvailability ??= transport.watchAvailability(handleAvailability);
   }
 
   return {
     getState: () => state,
-    start,
+
+    start() {
+      if (links.size === 0 && lastSensorId !== null) addLink(lastSensorId);
+      watchAvailability();
+      publishState();
+    },
 
     findSensors() {
-      start();
+      watchAvailability();
       if (search === 'searching') return;
       foundSensors.clear();
       setSearch('searching');
@@ -105,7 +108,7 @@ export function createHeartRateMonitor(options: HeartRateMonitorOptions): HeartR
     },
 
     chooseSensor(id) {
-      start();
+      watchAvailability();
       setSearch('idle');
       // A device that never connected has no source, so no later connection would replace it.
       removeLinks((otherId, other) => otherId !== id && other.getState().source === null);
@@ -115,10 +118,9 @@ export function createHeartRateMonitor(options: HeartRateMonitorOptions): HeartR
       publishState();
     },
 
-    forgetSensor(id) {
-      const isForgotten = (otherId: string | null) => id === undefined || otherId === id;
-      removeLinks(isForgotten);
-      if (isForgotten(lastSensorId)) lastSensorId = [...links.keys()][0] ?? null;
+    forgetSensors() {
+      removeLinks(() => true);
+      lastSensorId = null;
       publishState();
     },
 

@@ -1,5 +1,5 @@
-import { CONNECT_TIMEOUT_MS, getReconnectDelayMs } from '../bluetooth/backoff';
-import type { BleConnection, BleTransport, Unsubscribe } from '../bluetooth/transport';
+import { startReconnectLoop, type ReconnectLoop } from '../bluetooth/reconnect-loop';
+import type { BleConnection, BleTransport } from '../bluetooth/transport';
 import { MEASUREMENT } from './gatt';
 import { parseHeartRateMeasurement } from './measurement';
 import type { HeartRateSensor, HeartRateSource } from './monitor-types';
@@ -42,11 +42,7 @@ export function createSensorLink(options: SensorLinkOptions): SensorLink {
     bpm: null,
     isStale: false,
   };
-  let attempt: AbortController | null = null;
-  let connection: BleConnection | null = null;
-  let unsubscribe: Unsubscribe | null = null;
-  let reconnectAttemptIndex = 0;
-  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let reconnectLoop: ReconnectLoop | null = null;
   let staleTimer: ReturnType<typeof setTimeout> | undefined;
 
   function updateState(changes: Partial<SensorLinkState>) {
@@ -61,42 +57,21 @@ export function createSensorLink(options: SensorLinkOptions): SensorLink {
   }
 
   function handleMeasurement(bytes: Uint8Array) {
-    // Not on connect: a device that drops every link at once must still back off.
-    reconnectAttemptIndex = 0;
+    reconnectLoop?.resetBackoff();
     const bpm = parseHeartRateMeasurement(bytes);
     if (bpm === null) return;
     restartStaleTimer();
     updateState({ bpm });
   }
 
-  function releaseConnection() {
-    clearTimeout(reconnectTimer);
-    attempt?.abort();
-    unsubscribe?.();
-    void connection?.disconnect();
-    attempt = unsubscribe = connection = null;
-  }
-
-  /** A failed attempt reports both a rejection and a disconnect event; only the first counts. */
-  function handleLinkLoss(signal: AbortSignal) {
-    if (signal.aborted) return;
-    releaseConnection();
-    reconnectTimer = setTimeout(connect, getReconnectDelayMs(reconnectAttemptIndex++));
-    updateState({ status: 'reconnecting' });
-  }
-
-  async function openConnection(signal: AbortSignal) {
-    const onDisconnect = () => handleLinkLoss(signal);
-    const opened = await transport.connect(id, { timeoutMs: CONNECT_TIMEOUT_MS, signal, onDisconnect });
-    if (signal.aborted) return opened.disconnect();
-    connection = opened;
+  async function subscribeToMeasurements(connection: BleConnection, signal: AbortSignal) {
     // A watch can offer the service only while its broadcast mode is on.
-    if (!opened.hasCharacteristic(MEASUREMENT)) return handleLinkLoss(signal);
+    if (!connection.hasCharacteristic(MEASUREMENT)) return reconnectLoop?.dropConnection();
 
-    const name = advertisedName ?? opened.name;
-    const source = await identifySource(opened, name ?? '');
+    const name = advertisedName ?? connection.name;
+    const source = await identifySource(connection, name ?? '');
     if (signal.aborted) return;
-    unsubscribe = opened.subscribe(MEASUREMENT, handleMeasurement);
+    signal.addEventListener('abort', connection.subscribe(MEASUREMENT, handleMeasurement));
     if (state.source === null) {
       restartStaleTimer();
       onFirstConnect(source);
@@ -104,27 +79,25 @@ export function createSensorLink(options: SensorLinkOptions): SensorLink {
     updateState({ name, source, status: 'connected' });
   }
 
-  function connect() {
-    attempt = new AbortController();
-    const { signal } = attempt;
-    openConnection(signal).catch(() => handleLinkLoss(signal));
-  }
-
   restartStaleTimer();
 
   return {
     getState: () => state,
     resume() {
-      releaseConnection();
-      reconnectAttemptIndex = 0;
-      connect();
+      reconnectLoop?.stop();
+      reconnectLoop = startReconnectLoop({
+        transport,
+        deviceId: id,
+        onConnect: subscribeToMeasurements,
+        onClose: () => updateState({ status: 'reconnecting' }),
+      });
     },
     suspend() {
-      releaseConnection();
+      reconnectLoop?.stop();
       if (state.status === 'connected') updateState({ status: 'reconnecting' });
     },
     dispose() {
-      releaseConnection();
+      reconnectLoop?.stop();
       clearTimeout(staleTimer);
     },
   };

@@ -37,7 +37,7 @@ export function createHeartRateStore(
       playback.getState().selectEffect(HEARTBEAT_EFFECT_ID);
     },
     forgetSensors() {
-      monitor.forgetSensor();
+      monitor.forgetSensors();
       if (playback.getState().liveEffectId === HEARTBEAT_EFFECT_ID) playback.getState().stopLiveEffect();
     },
   }));

@@ -9,6 +9,7 @@ import {
   encodeAudioFrame,
   encodeLayoutChunks,
   encodeOutput,
+  encodeStopCommands,
 } from './messages';
 import { createReplyTracker } from './reply-tracker';
 
@@ -21,9 +22,9 @@ function createJsonDriver({ connection, gatt, timers, runJobStep, requestResync 
   });
 
   function transmitBytes(bytes: Uint8Array, { isLive }: { isLive: boolean }): Transmission<WriteResult> {
-    const { result, withdraw } = replies.expectReply(isLive);
+    const { result, reportWriteFailure } = replies.expectReply(isLive);
     const gattCompletion = gatt.write(COMMAND, bytes).then((failure) => {
-      if (failure) withdraw(failure);
+      if (failure) reportWriteFailure(failure);
     });
     return { gattCompletion, result };
   }
@@ -50,6 +51,7 @@ function createJsonDriver({ connection, gatt, timers, runJobStep, requestResync 
       };
     },
     encodeOutput,
+    encodeStopCommands,
     encodeAudioFrame,
     transmit: ({ bytes, priority }) => transmitBytes(bytes, { isLive: priority === 'live' }),
     async sendLayout(layout, onProgress) {
@@ -74,5 +76,7 @@ function createJsonDriver({ connection, gatt, timers, runJobStep, requestResync 
 export const JSON_PROTOCOL: Protocol = {
   name: 'json',
   commandCharacteristic: COMMAND,
+  // Not `bike`, whose repeat would renew the 30 s timeout of a signal.
+  probeKey: 'power',
   createDriver: createJsonDriver,
 };

@@ -51,6 +51,10 @@ export function encodeOutput(output: Output): Command[] {
   return commands;
 }
 
+export function encodeStopCommands(): Command[] {
+  return [createCommand('turn', { t: 'bike', m: 'off' }), createCommand('normal', createTestMessage(null))];
+}
+
 function roundMagnitude(magnitude: number): number {
   return Math.round(magnitude * 100) / 100;
 }

@@ -3,16 +3,19 @@ import type { DeliveryFailure } from '../link-types';
 import type { Timers } from '../timers';
 
 /**
- * After one lost reply, each brake repeat would be answered by the reply to the next, and none would time out.
- * This many consecutive replies that leave a write unanswered are taken as that case.
+ * After one lost reply, each brake repeat is answered by the reply to the next, so none times out and one write
+ * is always unanswered. This many replies without a moment in which every write is answered indicate that case.
  */
 const MAX_LAGGING_REPLY_COUNT = 4;
 
-type UnansweredWrite = { isLive: boolean; settle(result: WriteResult): void };
+type UnansweredWrite = { isLive: boolean; completeWrite(result: WriteResult): void };
 
 type ReplyTracker = {
-  /** Call it before the write: a reply can precede the GATT response. Call `withdraw` if the write fails. */
-  expectReply(isLive: boolean): { result: Promise<WriteResult>; withdraw(failure: DeliveryFailure): void };
+  /** Call it before the write: a reply can precede the GATT response. */
+  expectReply(isLive: boolean): {
+    result: Promise<WriteResult>;
+    reportWriteFailure(failure: DeliveryFailure): void;
+  };
   handleReply(isOk: boolean): void;
   waitUntilAnswered(): Promise<void>;
 };
@@ -33,40 +36,42 @@ export function createReplyTracker(timers: Timers, onMismatch: () => void): Repl
     for (const listener of answerListeners.splice(0)) listener();
   }
 
+  function expireWrite(write: UnansweredWrite) {
+    onMismatch();
+    write.completeWrite('noReply');
+  }
+
   return {
     expectReply(isLive) {
       let resolveResult: (result: WriteResult) => void;
       const result = new Promise<WriteResult>((resolve) => (resolveResult = resolve));
-      const cancelTimeout = timers.setTimeout(() => {
-        onMismatch();
-        settle('noReply');
-      }, REPLY_TIMEOUT_MS);
-      const write = { isLive, settle };
+      const cancelTimeout = timers.setTimeout(() => expireWrite(write), REPLY_TIMEOUT_MS);
+      const write: UnansweredWrite = { isLive, completeWrite };
 
-      function settle(writeResult: WriteResult) {
+      function completeWrite(writeResult: WriteResult) {
         cancelTimeout();
         removeWrite(write);
         resolveResult(writeResult);
       }
 
-      function withdraw(failure: DeliveryFailure) {
-        if (unanswered.has(write)) settle(failure);
+      function reportWriteFailure(failure: DeliveryFailure) {
+        if (unanswered.has(write)) completeWrite(failure);
         else onMismatch();
       }
 
       unanswered.add(write);
-      return { result, withdraw };
+      return { result, reportWriteFailure };
     },
     handleReply(isOk) {
-      const [oldest, ...newer] = unanswered;
+      const [oldest, next] = unanswered;
       if (!oldest) return onMismatch();
-      const result = isOk ? null : 'rejected';
-      oldest.settle(result);
-      if (oldest.isLive || newer.length === 0) return;
+      oldest.completeWrite(isOk ? null : 'rejected');
+      if (oldest.isLive || !next) return;
       laggingReplyCount += 1;
       if (laggingReplyCount < MAX_LAGGING_REPLY_COUNT) return;
-      onMismatch();
-      for (const write of newer) write.settle(result);
+      // Expiring one write, as its timeout would, realigns the later writes with their own replies.
+      laggingReplyCount = 0;
+      expireWrite(next);
     },
     waitUntilAnswered: () =>
       new Promise((resolve) => {

@@ -1,5 +1,6 @@
 import type { AudioFrame } from '../../audio/audio-frame';
 import { getLedlinkEffectNumber } from '../../effects';
+import { parseColor } from '../../effects/color';
 import type { Output, TestOutput, TurnSignal } from '../../output/output';
 import { encodeUint16 } from '../bytes';
 import { BRAKE_REPEAT_INTERVAL_MS, HEART_RATE_REPEAT_INTERVAL_MS, type Command } from '../protocol';
@@ -25,20 +26,30 @@ function createLiveCommand(key: string, values: number[]): Command {
 }
 
 function encodeColor(colorHex: string): number[] {
-  return [1, 3, 5].map((offset) => parseInt(colorHex.slice(offset, offset + 2), 16));
+  const color = parseColor(colorHex);
+  return [color >> 16, (color >> 8) & 0xff, color & 0xff];
+}
+
+export function encodeBikeCommands({
+  isBraking,
+  turnSignal,
+}: Pick<Output, 'isBraking' | 'turnSignal'>): Command[] {
+  return [
+    {
+      ...createCommand('brake', [Number(isBraking)]),
+      priority: 'brake',
+      repeatIntervalMs: isBraking ? BRAKE_REPEAT_INTERVAL_MS : undefined,
+    },
+    // A repeated turn restarts the sweep and its 30 s timeout.
+    { ...createCommand('turn', [TURN_VALUES[turnSignal]]), priority: 'turn', isSentOnce: true },
+  ];
 }
 
 /** Returns every setting of `output` except the test. */
 export function encodeSettings(output: Output, { isLegacyBuild }: { isLegacyBuild: boolean }): Command[] {
   const { effectId, colorHex, brightness, speed } = output.selection;
-  const commands: Command[] = [
-    {
-      ...createCommand('brake', [Number(output.isBraking)]),
-      priority: 'brake',
-      repeatIntervalMs: output.isBraking ? BRAKE_REPEAT_INTERVAL_MS : undefined,
-    },
-    // A repeated turn restarts the sweep and its 30 s timeout.
-    { ...createCommand('turn', [TURN_VALUES[output.turnSignal]]), priority: 'turn', isSentOnce: true },
+  const commands = [
+    ...encodeBikeCommands(output),
     createCommand('brightness', [Math.max(MIN_PERCENT, brightness)]),
     createCommand('speed', [Math.max(MIN_PERCENT, Math.round(speed * SPEED_PERCENT_PER_STEP))]),
   ];

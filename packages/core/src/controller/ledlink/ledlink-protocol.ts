@@ -3,14 +3,10 @@ import { getUnlitSides } from '../../layout/summary';
 import { areBytesEqual } from '../bytes';
 import type { Transmission } from '../operation-scheduler';
 import type { ControllerDetails, Driver, DriverContext, Protocol } from '../protocol';
-import type { CancelTimer } from '../timers';
 import { COMMAND, LAYOUT, LIVE, STATUS } from './characteristics';
-import { encodeAudioFrame, encodeSettings, encodeTest } from './commands';
+import { encodeAudioFrame, encodeBikeCommands, encodeSettings, encodeTest } from './commands';
 import { decodeLayoutRead, encodeLayoutWrite, type StoredLayout } from './layout-codec';
 import { countLeds, createImportedLayout, createSegments } from './segments';
-
-/** The firmware notifies its status at least every 5 s, so this is two missed notifications. */
-const STATUS_TIMEOUT_MS = 12_000;
 
 /** The GATT response is the only acknowledgement. */
 function createTransmission<Result>(result: Promise<Result>): Transmission<Result> {
@@ -18,10 +14,9 @@ function createTransmission<Result>(result: Promise<Result>): Transmission<Resul
 }
 
 function createLedlinkDriver(context: DriverContext): Driver {
-  const { connection, gatt, timers, runJobStep } = context;
+  const { connection, gatt, runJobStep } = context;
   const isLegacyBuild = !connection.hasCharacteristic(LAYOUT);
   let unsubscribe: Unsubscribe | undefined;
-  let cancelStatusTimeout: CancelTimer | undefined;
   /** A test ends on disconnect, so none needs ending until this connection has started one. */
   let hasStartedTest = false;
 
@@ -35,12 +30,6 @@ function createLedlinkDriver(context: DriverContext): Driver {
     };
   }
 
-  /** A resync makes a silent controller show as not responding before the rider needs it. */
-  function restartStatusTimeout() {
-    cancelStatusTimeout?.();
-    cancelStatusTimeout = timers.setTimeout(context.requestResync, STATUS_TIMEOUT_MS);
-  }
-
   async function readStoredLayout(): Promise<StoredLayout | 'noReply' | 'invalidReply'> {
     const bytes = await runJobStep(() => createTransmission(gatt.read(LAYOUT)));
     if (!bytes) return 'noReply';
@@ -52,9 +41,9 @@ function createLedlinkDriver(context: DriverContext): Driver {
 
   return {
     async open() {
-      unsubscribe = connection.subscribe(STATUS, restartStatusTimeout);
+      // The firmware's handshake includes the subscription, but a status acknowledges no command.
+      unsubscribe = connection.subscribe(STATUS, () => {});
       if (!(await gatt.read(STATUS))) throw new Error('The LEDLINK status read failed or timed out');
-      restartStatusTimeout();
       const layoutBytes = isLegacyBuild ? null : await gatt.read(LAYOUT);
       return createDetails(layoutBytes && decodeLayoutRead(layoutBytes));
     },
@@ -62,6 +51,10 @@ function createLedlinkDriver(context: DriverContext): Driver {
       const commands = encodeSettings(output, { isLegacyBuild });
       if (output.test !== null && !isLegacyBuild) hasStartedTest = true;
       return hasStartedTest ? [...commands, encodeTest(output.test)] : commands;
+    },
+    encodeStopCommands() {
+      const commands = encodeBikeCommands({ isBraking: false, turnSignal: 'off' });
+      return hasStartedTest ? [encodeTest(null), ...commands] : commands;
     },
     encodeAudioFrame,
     transmit({ characteristic, bytes }) {
@@ -93,5 +86,7 @@ function createLedlinkDriver(context: DriverContext): Driver {
 export const LEDLINK_PROTOCOL: Protocol = {
   name: 'ledlink',
   commandCharacteristic: COMMAND,
+  // The firmware saves the other settings to flash, and a repeated turn restarts its sweep.
+  probeKey: 'brake',
   createDriver: createLedlinkDriver,
 };
