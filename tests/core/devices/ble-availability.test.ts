@@ -1,6 +1,5 @@
 import type { BluetoothAvailability } from '@seamlight/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { createBleTransport } from '~/devices/bluetooth/ble-transport';
 import {
   BleError,
   blePlx,
@@ -10,18 +9,9 @@ import {
   flushPromises,
   manager,
   reactNative,
-  resetNativeMocks,
   setAndroidPlatform,
 } from './ble-native-mocks';
-
-vi.mock('react-native', async () => (await import('./ble-native-mocks')).reactNative);
-vi.mock('react-native-ble-plx', async () => (await import('./ble-native-mocks')).blePlx);
-vi.mock('expo-location', async () => (await import('./ble-native-mocks')).expoLocation);
-
-beforeEach(() => {
-  vi.useFakeTimers();
-  resetNativeMocks();
-});
+import { createBleTransport } from './ble-setup';
 
 const { requestMultiple, check } = reactNative.PermissionsAndroid;
 

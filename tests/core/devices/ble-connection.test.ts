@@ -1,5 +1,4 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { createBleTransport } from '~/devices/bluetooth/ble-transport';
+import { describe, expect, it, vi } from 'vitest';
 import {
   BleError,
   CHARACTERISTIC,
@@ -7,18 +6,9 @@ import {
   events,
   flushPromises,
   manager,
-  resetNativeMocks,
   setAndroidPlatform,
 } from './ble-native-mocks';
-
-vi.mock('react-native', async () => (await import('./ble-native-mocks')).reactNative);
-vi.mock('react-native-ble-plx', async () => (await import('./ble-native-mocks')).blePlx);
-vi.mock('expo-location', async () => (await import('./ble-native-mocks')).expoLocation);
-
-beforeEach(() => {
-  vi.useFakeTimers();
-  resetNativeMocks();
-});
+import { createBleTransport } from './ble-setup';
 
 const BYTES = Uint8Array.of(1, 2, 255);
 const BASE64_BYTES = 'AQL/';

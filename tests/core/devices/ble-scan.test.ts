@@ -1,15 +1,6 @@
-import { beforeEach, expect, it, vi } from 'vitest';
-import { createBleTransport } from '~/devices/bluetooth/ble-transport';
-import { BleError, events, flushPromises, manager, resetNativeMocks } from './ble-native-mocks';
-
-vi.mock('react-native', async () => (await import('./ble-native-mocks')).reactNative);
-vi.mock('react-native-ble-plx', async () => (await import('./ble-native-mocks')).blePlx);
-vi.mock('expo-location', async () => (await import('./ble-native-mocks')).expoLocation);
-
-beforeEach(() => {
-  vi.useFakeTimers();
-  resetNativeMocks();
-});
+import { expect, it, vi } from 'vitest';
+import { BleError, events, flushPromises, manager } from './ble-native-mocks';
+import { createBleTransport } from './ble-setup';
 
 const DEVICE = { id: 'device', name: 'Cached name', localName: null, serviceUUIDs: null, rssi: -60 };
 

@@ -1,7 +1,7 @@
 import type { BleTransport } from '@seamlight/core';
 import { BleManager } from 'react-native-ble-plx';
 import { createAvailabilityMonitor } from './ble-availability';
-import { createConnect } from './ble-connect';
+import { createConnect } from './ble-connection-attempt';
 import { translateBleError } from './ble-errors';
 import { createAdvertisement, createScan } from './ble-scan';
 

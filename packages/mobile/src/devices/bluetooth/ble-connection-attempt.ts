@@ -1,7 +1,7 @@
 import type { BleTransport } from '@seamlight/core';
 import type { BleManager } from 'react-native-ble-plx';
-import { prepareConnection } from './ble-connection';
-import { createBleLink } from './ble-link';
+import { prepareConnection } from './ble-gatt-operations';
+import { createBleLink } from './ble-link-lifetime';
 
 export function createConnect(getManager: () => BleManager): BleTransport['connect'] {
   /** The library addresses links by device id, so a late cancellation would end that device's next link. */

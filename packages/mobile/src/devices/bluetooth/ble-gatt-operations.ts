@@ -1,10 +1,8 @@
-import type { BleConnection, Characteristic } from '@seamlight/core';
+import { ATT_HEADER_BYTES, type BleConnection, type Characteristic } from '@seamlight/core';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import { translateBleError } from './ble-errors';
-import type { BleLink } from './ble-link';
-
-const ATT_HEADER_BYTES = 3;
+import type { BleLink } from './ble-link-lifetime';
 
 function getCharacteristicKey({ serviceUuid, uuid }: Characteristic): string {
   return `${serviceUuid}/${uuid}`.toLowerCase();
