@@ -41,9 +41,15 @@ function createProject(platform) {
         'react-native-gesture-handler/src/components/$1',
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
+    // Mocked components record every instance, which would keep each test's tree in memory.
+    clearMocks: true,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/app/support/mocks.ts', '<rootDir>/tests/app/support/setup.ts'],
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1GB',
+};

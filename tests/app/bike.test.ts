@@ -109,12 +109,11 @@ describe.each(PROTOCOLS)('on a %s controller', (protocol) => {
     expectText('Signals and brake were switched off when you left the app.');
   });
 
-  test('an unanswered signal raises the alarm', async () => {
+  test('silence raises the alarm with no button pressed', async () => {
     const { controller, haptics } = await launchOnBikeTab(protocol);
     controller.setConditions({ isSilent: true });
 
-    await tapBikeButton('Left');
-    await advanceTime(2000);
+    await advanceTime(8000);
 
     expectText(LINK_LOSS_WARNING);
     expect(haptics.played).toContain('alarm');
@@ -160,7 +159,7 @@ test('a layout with no lit zone on one side is warned about', async () => {
 test('a bike effect is one tap away', async () => {
   const { controller } = await launchOnBikeTab('ledlink');
 
-  await chooseOptions('Day flash');
+  await chooseOptions('Day Flash');
 
   expectEffect(controller, 'bike.flash');
 });

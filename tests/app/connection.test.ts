@@ -113,6 +113,16 @@ test('Disconnect lasts until Reconnect', async () => {
   expectText(CONNECTED);
 });
 
+test('closing the list of other controllers returns to the remembered one', async () => {
+  await launchApp('json');
+  await pressButtons(CONNECTED, 'Choose another controller');
+
+  await pressButtons('Close');
+  await advanceTime(CONNECT_DURATION_MS);
+
+  expectText(CONNECTED);
+});
+
 test('Not found says which hardware is needed', async () => {
   await launchApp('nothing-nearby');
   await advanceTime(SCAN_DURATION_MS);

@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import { SETTINGS_KEY } from '@seamlight/core';
 import { createScenarioDevices } from '../../dev/scenarios';
-import { chooseOptions, openTab, pressButtons } from './support/actions';
+import { chooseOptions, getControl, openTab, pressButtons } from './support/actions';
 import { launchApp, type LaunchedApp } from './support/app';
 import { expectNoText, expectText } from './support/assertions';
 import { runLayoutAction, saveFavourite } from './support/flows';
@@ -49,15 +49,24 @@ test('settings of a newer format are not written over', async () => {
     prepare: ({ storage }) => storage.entries.set(SETTINGS_KEY, newerSettings),
   });
 
+  await pressButtons('Night Rider');
   await chooseOptions('Aurora');
 
   expect(app.storage.entries.get(SETTINGS_KEY)).toBe(newerSettings);
 });
 
 describe('after a failed read', () => {
+  test('a controller is offered but not connected, because the remembered one is unknown', async () => {
+    const { controller } = await launchApp('storage-unreadable');
+
+    expect(getControl('button', 'Night Rider')).toBeOnTheScreen();
+    expect(controller.isConnected()).toBe(false);
+  });
+
   test('nothing is written over', async () => {
     const { storage } = await launchApp('storage-unreadable');
 
+    await pressButtons('Night Rider');
     await chooseOptions('Aurora');
 
     expectText(LOAD_FAILURE_TOAST);
@@ -66,6 +75,7 @@ describe('after a failed read', () => {
 
   test('reading again loads the records', async () => {
     const { storage } = await launchApp('storage-unreadable');
+    await pressButtons('Close');
     await openTab('Settings');
     storage.faults.isReadFailing = false;
 
