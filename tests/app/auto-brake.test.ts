@@ -135,3 +135,23 @@ describe('the speed', () => {
     expect(location.isWatching()).toBe(false);
   });
 });
+
+test('the settings link stays when Android reports a refused permission as undetermined', async () => {
+  const { location, system } = await launchOnBikeTab('json');
+  location.setPermissionAnswer('denied');
+  await enableAutoBrake();
+
+  location.setPermission('undetermined');
+  await actAndSettle(() => system.setAppState('background'));
+  await actAndSettle(() => system.setAppState('active'));
+
+  expectText('Open Settings');
+});
+
+test('accurate fixes with no speed are not called good', async () => {
+  const { location } = await launchWithAutoBrake();
+
+  await actAndSettle(() => location.emitSample({ speedMps: null }));
+
+  expectText('Finding GPS…');
+});

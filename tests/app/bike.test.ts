@@ -163,3 +163,23 @@ test('a bike effect is one tap away', async () => {
 
   expectEffect(controller, 'bike.flash');
 });
+
+test('a press while the link is down plays the alarm in place of its own haptic', async () => {
+  const { controller, haptics } = await launchOnBikeTab('json');
+  await actAndSettle(controller.powerOff);
+  haptics.played.length = 0;
+
+  await tapBikeButton('Left');
+
+  expect(haptics.played).toEqual(['alarm']);
+});
+
+test('leaving the tab releases a brake that a screen reader has pressed', async () => {
+  const { controller } = await launchOnBikeTab('json');
+  await performAccessibilityAction('switch', 'Brake', 'activate');
+
+  await openTab('Effects');
+  await advanceTime(400);
+
+  expect(controller.getState().isBraking).toBe(false);
+});

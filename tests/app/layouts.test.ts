@@ -185,3 +185,22 @@ describe('the battery estimate', () => {
     expectText(/needs 3\.7 A\. The controller will dim it to stay under 2\.0 A/);
   });
 });
+
+test('Undo restores a removed zone', async () => {
+  await launchAndRun('Bomber', 'Edit');
+  await pressButtons('Left front', 'Remove zone');
+  expectNoText('10–19 · shoulder to hem');
+
+  await pressButtons('Undo');
+
+  expectText('10–19 · shoulder to hem');
+});
+
+test('a stepper brings a number past the limit to that limit', async () => {
+  await launchAndRun('Bomber', 'Edit');
+  await fillField('Total LEDs', '1600');
+
+  await pressButtons('Decrease Total LEDs');
+
+  expect(screen.getByLabelText('Total LEDs')).toHaveDisplayValue('1500');
+});

@@ -92,3 +92,12 @@ test('Show on jacket says when the range lies past the layout stored on LEDLINK'
 
   expectText(/^The layout on the controller ends at LED 479/);
 });
+
+test('a test ends when a screen with no Stop button opens', async () => {
+  const { controller } = await launchApp('json');
+  await startTestPattern('All white at 20%');
+
+  await pressButtons('About');
+
+  expect(controller.getState().shown).toBe('effect');
+});

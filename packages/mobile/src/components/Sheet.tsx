@@ -45,8 +45,11 @@ export function Sheet({
   const dismiss: DismissSheet = async (nextAction) => {
     if (isDismissing.current) return;
     isDismissing.current = true;
-    await sheetRef.current?.dismiss();
-    onClose();
+    try {
+      await sheetRef.current?.dismiss();
+    } finally {
+      onClose();
+    }
     nextAction?.();
   };
 
