@@ -63,6 +63,7 @@ export const APP_STATES = [
   defineState(
     'storage-unreadable',
     'storage-unreadable',
+    pressButtons('Night Rider'),
     openTab('Settings'),
     waitForText('Read them again'),
   ),

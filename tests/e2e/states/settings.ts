@@ -9,12 +9,13 @@ import {
   setControllerConditions,
   waitForConnection,
   waitForText,
+  waitForTransitions,
 } from '../support/steps';
 
 const openSettings = [waitForConnection(), openTab('Settings')];
 const openEditor = [...openSettings, pressButtons('Festival bomber', 'Edit')];
 const openZone = [...openEditor, pressButtons('Left front')];
-const openSend = [...openSettings, pressButtons('Send to controller')];
+const openSend = [...openSettings, pressButtons('Send to controller'), waitForTransitions()];
 
 export const SETTINGS_STATES = [
   defineState('no-layouts', 'json', ...openSettings, waitForText('Add your jacket layout')),

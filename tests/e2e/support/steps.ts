@@ -30,6 +30,7 @@ export const pressButtons = createStep(app.pressButtons);
 export const pressSwitch = createStep(app.pressSwitch);
 export const setControllerConditions = createStep(app.setControllerConditions);
 export const waitForConnection = createStep(app.waitForConnection);
+export const waitForTransitions = createStep(app.waitForTransitions);
 export const waitForText = createStep(app.waitForText);
 /** `callback` runs in the browser, where it can use `fakes`. */
 export const runInBrowser = createStep((page, callback: () => unknown) => page.evaluate(callback));

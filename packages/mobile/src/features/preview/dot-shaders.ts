@@ -32,7 +32,8 @@ void main() {
   isGlow = isGlowPass * isOn;
   offset = corner;
 
-  float glowPassRadius = mix(led.z, 10.0 + led.z * 8.0, isOn);
+  // The glow follows the dot's size, which keeps the overdraw of a dense strip low.
+  float glowPassRadius = led.z * mix(1.0, 12.5, isOn);
   float radius = mix(led.z * 1.3 * isOn, glowPassRadius, isGlowPass);
   vec2 position = (led.xy + corner * radius - vec2(${x}, ${y})) / vec2(${width}, ${height});
   gl_Position = vec4(position.x * 2.0 - 1.0, 1.0 - position.y * 2.0, 0.0, 1.0);

@@ -22,14 +22,16 @@ export function SceneScreen({ header, scene, fixedJacketHeight, appearance, chil
   const insets = useSafeAreaInsets();
   return (
     <SceneContext value={useSceneLayout(fixedJacketHeight)}>
-      <ThemeScope appearance="dark" className="flex-1 overflow-hidden bg-previewBackground">
-        <View className="z-10 px-5 pt-2" style={{ marginTop: insets.top }}>
-          {header}
+      <ThemeScope appearance="dark" className="flex-1 bg-previewBackground">
+        <View className="overflow-hidden pb-2.5">
+          <View className="z-10 px-5 pt-2" style={{ marginTop: insets.top }}>
+            {header}
+          </View>
+          {scene}
         </View>
-        {scene}
         <ThemeScope
           appearance={appearance ?? systemAppearance}
-          className="mt-2.5 flex-1 overflow-hidden rounded-t-sheet bg-background"
+          className="flex-1 overflow-hidden rounded-t-sheet bg-background"
         >
           {children}
           <BottomFade />

@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MAX_JACKET_HEIGHT = 216;
-const MIN_COMPACT_JACKET_HEIGHT = 64;
+const MIN_COMPACT_JACKET_HEIGHT = 74;
 const MAX_COMPACT_JACKET_HEIGHT = 96;
 /** The header and the caption, which share the upper half of the screen with the jacket. */
 const SCENE_CHROME_HEIGHT = 160;
