@@ -10,8 +10,8 @@ export const RED = '#FF0000';
 
 type Dot = { isLit: boolean; colorHex: string; red: number; green: number };
 
-function decodeDots({ instanceCount, leds, colors }: DrawnFrame): Dot[] {
-  return Array.from({ length: instanceCount }, (_, index) => index * VALUES_PER_LED).flatMap((offset) => {
+function decodeDots({ pointCount, leds, colors }: DrawnFrame): Dot[] {
+  return Array.from({ length: pointCount }, (_, index) => index * VALUES_PER_LED).flatMap((offset) => {
     const [red, green, blue] = [colors[offset], colors[offset + 1], colors[offset + 2]];
     const digits = [red, green, blue].map((channel) => channel.toString(16).padStart(2, '0')).join('');
     const dot = { isLit: leds[offset + 3] === 1, colorHex: `#${digits.toUpperCase()}`, red, green };

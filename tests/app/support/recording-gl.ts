@@ -3,10 +3,10 @@ import { ATTRIBUTE_LOCATIONS } from '~/features/preview/dot-shaders';
 
 export type DrawnFrame = {
   timeMs: number;
-  instanceCount: number;
-  /** Per instance: x, y, radius, and 1 if lit or 0 if Dark. */
+  pointCount: number;
+  /** Per point: x, y, radius, and 1 if lit or 0 if Dark. */
   leds: ArrayLike<number>;
-  /** Per instance: red, green, blue and alpha. */
+  /** Per point: red, green, blue and alpha. */
   colors: ArrayLike<number>;
 };
 
@@ -18,7 +18,7 @@ export const glRecording = { frames: [] as DrawnFrame[], contextCount: 0 };
 function createRecordingContext() {
   const buffersByLocation = new Map<number, Buffer>();
   let boundBuffer: Buffer;
-  let instanceCount = 0;
+  let pointCount = 0;
   const readAttribute = (location: number) => buffersByLocation.get(location)?.values ?? [];
 
   const methods: Record<string | symbol, unknown> = {
@@ -28,13 +28,12 @@ function createRecordingContext() {
     vertexAttribPointer: (location: number) => buffersByLocation.set(location, boundBuffer),
     bufferData: (_target: unknown, values: Float32Array | Uint8Array) =>
       (boundBuffer.values = values.slice()),
-    clear: () => (instanceCount = 0),
-    drawArraysInstanced: (_mode: unknown, _first: number, _count: number, count: number) =>
-      (instanceCount = count),
+    clear: () => (pointCount = 0),
+    drawArrays: (_mode: unknown, _first: number, count: number) => (pointCount = count),
     endFrameEXP: () =>
       glRecording.frames.push({
         timeMs: performance.now(),
-        instanceCount,
+        pointCount,
         leds: readAttribute(ATTRIBUTE_LOCATIONS.led),
         colors: readAttribute(ATTRIBUTE_LOCATIONS.color),
       }),

@@ -1,8 +1,7 @@
-import type { LedPosition } from '@seamlight/core';
+import { JACKET_VIEW_BOX, type LedPosition } from '@seamlight/core';
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { ATTRIBUTE_LOCATIONS, FRAGMENT_SHADER, VERTEX_SHADER } from './dot-shaders';
 
-const QUAD_CORNERS = new Float32Array([-1, -1, 1, -1, -1, 1, 1, 1]);
 const VALUES_PER_LED = 4;
 
 export type DotPainter = {
@@ -38,18 +37,18 @@ function packPositions(positions: LedPosition[], ledCount: number): Float32Array
   return values;
 }
 
-/** Draws instanced quads rather than points, whose size drivers limit. */
+/** The widest glow is a point of about 160 pixels. A driver with a lower limit draws it smaller. */
 export function createDotPainter(gl: ExpoWebGLRenderingContext): DotPainter {
   const program = createProgram(gl);
   const isGlowPassLocation = gl.getUniformLocation(program, 'isGlowPass');
+  const pixelsPerUnitLocation = gl.getUniformLocation(program, 'pixelsPerUnit');
   let uploadedPositions: LedPosition[] | null = null;
 
-  function createAttributeBuffer(location: number, size: number, type: number, divisor: number) {
+  function createAttributeBuffer(location: number, type: number) {
     const buffer = gl.createBuffer();
     gl.bindBuffer(gl.ARRAY_BUFFER, buffer);
     gl.enableVertexAttribArray(location);
-    gl.vertexAttribPointer(location, size, type, type === gl.UNSIGNED_BYTE, 0, 0);
-    gl.vertexAttribDivisor(location, divisor);
+    gl.vertexAttribPointer(location, VALUES_PER_LED, type, type === gl.UNSIGNED_BYTE, 0, 0);
     return buffer;
   }
 
@@ -62,12 +61,11 @@ export function createDotPainter(gl: ExpoWebGLRenderingContext): DotPainter {
     // Taking the maximum keeps the glow equally bright for 60 LEDs and for 1500.
     gl.blendEquation(isGlowPass ? gl.MAX : gl.FUNC_ADD);
     gl.uniform1f(isGlowPassLocation, Number(isGlowPass));
-    gl.drawArraysInstanced(gl.TRIANGLE_STRIP, 0, QUAD_CORNERS.length / 2, ledCount);
+    gl.drawArrays(gl.POINTS, 0, ledCount);
   }
 
-  uploadBuffer(createAttributeBuffer(ATTRIBUTE_LOCATIONS.corner, 2, gl.FLOAT, 0), QUAD_CORNERS);
-  const positionBuffer = createAttributeBuffer(ATTRIBUTE_LOCATIONS.led, VALUES_PER_LED, gl.FLOAT, 1);
-  const colorBuffer = createAttributeBuffer(ATTRIBUTE_LOCATIONS.color, VALUES_PER_LED, gl.UNSIGNED_BYTE, 1);
+  const positionBuffer = createAttributeBuffer(ATTRIBUTE_LOCATIONS.led, gl.FLOAT);
+  const colorBuffer = createAttributeBuffer(ATTRIBUTE_LOCATIONS.color, gl.UNSIGNED_BYTE);
   gl.useProgram(program);
   gl.enable(gl.BLEND);
   gl.blendFunc(gl.ONE, gl.ONE_MINUS_SRC_ALPHA);
@@ -80,6 +78,7 @@ export function createDotPainter(gl: ExpoWebGLRenderingContext): DotPainter {
       uploadedPositions = positions;
       uploadBuffer(colorBuffer, frame);
       gl.viewport(0, 0, gl.drawingBufferWidth, gl.drawingBufferHeight);
+      gl.uniform1f(pixelsPerUnitLocation, gl.drawingBufferHeight / JACKET_VIEW_BOX.height);
       gl.clear(gl.COLOR_BUFFER_BIT);
       drawPass(ledCount, true);
       drawPass(ledCount, false);

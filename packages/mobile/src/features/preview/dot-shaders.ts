@@ -1,19 +1,18 @@
 import { JACKET_VIEW_BOX } from '@seamlight/core';
 
-export const ATTRIBUTE_LOCATIONS = { corner: 0, led: 1, color: 2 };
+export const ATTRIBUTE_LOCATIONS = { led: 0, color: 1 };
 
 const { x, y, width, height } = JACKET_VIEW_BOX;
 
 /**
- * One quad per LED and pass. `led` holds x, y, the radius, and 1 if lit or 0 if Dark, in view box units.
+ * One point per LED and pass. `led` holds x, y, the radius, and 1 if lit or 0 if Dark, in view box units.
  * The first pass draws the glow and the LEDs that are off. The second draws those that are on over both.
  */
 export const VERTEX_SHADER = `
-attribute vec2 corner;
 attribute vec4 led;
 attribute vec4 color;
 uniform float isGlowPass;
-varying vec2 offset;
+uniform float pixelsPerUnit;
 varying vec3 hue;
 varying float level;
 varying vec3 offColor;
@@ -30,26 +29,27 @@ void main() {
   level = pow(peak, 0.45);
   offColor = mix(DARK_ZONE_COLOR, OFF_COLOR, led.w);
   isGlow = isGlowPass * isOn;
-  offset = corner;
 
   // The glow follows the dot's size, which keeps the overdraw of a dense strip low.
   float glowPassRadius = led.z * mix(1.0, 12.5, isOn);
   float radius = mix(led.z * 1.3 * isOn, glowPassRadius, isGlowPass);
-  vec2 position = (led.xy + corner * radius - vec2(${x}, ${y})) / vec2(${width}, ${height});
-  gl_Position = vec4(position.x * 2.0 - 1.0, 1.0 - position.y * 2.0, 0.0, 1.0);
+  vec2 position = (led.xy - vec2(${x}, ${y})) / vec2(${width}, ${height});
+  // A point is never smaller than a pixel, so one with no radius is moved outside the clip volume.
+  float depth = radius > 0.0 ? 0.0 : 2.0;
+  gl_Position = vec4(position.x * 2.0 - 1.0, 1.0 - position.y * 2.0, depth, 1.0);
+  gl_PointSize = 2.0 * radius * pixelsPerUnit;
 }`;
 
 /** Writes premultiplied alpha, which is how each platform composites the view over the jacket outline. */
 export const FRAGMENT_SHADER = `
 precision mediump float;
-varying vec2 offset;
 varying vec3 hue;
 varying float level;
 varying vec3 offColor;
 varying float isGlow;
 
 void main() {
-  float radial = length(offset);
+  float radial = length(gl_PointCoord * 2.0 - 1.0);
   if (isGlow > 0.5) {
     float falloff = max(1.0 - radial, 0.0);
     float alpha = level * (0.42 * pow(falloff, 2.2) + 0.5 * pow(falloff, 7.0));
