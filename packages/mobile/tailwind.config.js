@@ -6,8 +6,12 @@ module.exports = {
   content: [path.join(__dirname, 'src/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Each weight is its own font family, so `font-black` must select a family only.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each weight is its own font family, so `font-black` must select a family only.
+    fontWeight: false,
+    // A phone has no browser defaults to reset, and the reset overrides the tokens in a browser.
+    preflight: false,
+  },
   theme: {
     extend: {
       colors: Object.fromEntries(Object.keys(LIGHT_COLORS).map((name) => [name, `var(--${name})`])),
