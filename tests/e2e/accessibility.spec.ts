@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { SCREEN_STATES } from './states';
-import { launchScenario, waitForTransitions } from './support/app';
+import { COLOR_SCHEMES, launchScenario, waitForTransitions } from './support/app';
 
 const MIN_TARGET_SIZE = 44;
 const CONTROL_ROLES = ['button', 'link', 'radio', 'slider', 'switch', 'tab', 'textbox'] as const;
@@ -31,7 +31,7 @@ for (const { name, scenario, reach } of SCREEN_STATES) {
     await launchScenario(page, scenario);
     await reach(page);
 
-    for (const colorScheme of ['light', 'dark'] as const) {
+    for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await waitForTransitions(page);
       expect(await findSeriousViolations(page), colorScheme).toEqual([]);

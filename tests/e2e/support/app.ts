@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import type { ScenarioName } from '../../../dev/scenarios';
 
+export const COLOR_SCHEMES = ['light', 'dark'] as const;
+
 const TRANSITION_DURATION_MS = 700;
 
 export async function launchScenario(page: Page, scenario: ScenarioName) {
