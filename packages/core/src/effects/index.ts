@@ -2,6 +2,7 @@ export { EFFECTS, getEffect, getLedlinkEffectNumber, isEffectId } from './catalo
 export * from './effect';
 export { describeMotion, getEffectsInCategory, getSectionLetter, isArcadeCategory } from './effect-list';
 export { createEffectRenderer } from './effect-renderer';
+export { BYTES_PER_LED } from './frame';
 export { createLiveInput, getPulseIntervalMs, type LiveInput } from './live-input';
 export { clampValue } from './math';
 export { searchEffects } from './search-effects';

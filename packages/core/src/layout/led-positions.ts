@@ -1,3 +1,4 @@
+import { clampValue } from '../effects/math';
 import { getLedIndex, type Part, type Wiring, type Zone } from './layout';
 
 type Point = readonly [x: number, y: number];
@@ -75,7 +76,7 @@ const PART_POLYLINES: Record<Part, ReturnType<typeof flattenCurve>> = {
 function getZonePositions(zone: Zone, lateralOffset: number): LedPosition[] {
   const { lines, length } = PART_POLYLINES[zone.part];
   const spacing = length / zone.count;
-  const radius = Math.max(MIN_DOT_RADIUS, Math.min(MAX_DOT_RADIUS, spacing * DOT_RADIUS_PER_SPACING));
+  const radius = clampValue(spacing * DOT_RADIUS_PER_SPACING, MIN_DOT_RADIUS, MAX_DOT_RADIUS);
   let lineIndex = 0;
   return Array.from({ length: zone.count }, (_, offset) => {
     const distance = (offset + 0.5) * spacing;

@@ -31,12 +31,12 @@ export function Sheet({
   subtitle,
   isDimmed = true,
   isDismissible = true,
+  appearance: appearanceOverride,
   onClose,
   children,
-  ...props
 }: Props) {
   const systemAppearance = useSystemAppearance();
-  const { appearance = systemAppearance } = props;
+  const appearance = appearanceOverride ?? systemAppearance;
   const colors = getColors(appearance);
   const sheetRef = useRef<TrueSheet>(null);
   const scrollViewRef = useRef<ScrollView>(null);

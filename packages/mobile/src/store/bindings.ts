@@ -29,7 +29,7 @@ export function bindOutput({ output, music, liveInput }: Stores, link: Controlle
   });
 }
 
-/** A brake or a signal ends a test for good; the test does not resume afterwards. */
+/** Stops a test that the brake or a signal overrides, so that it does not resume afterwards. */
 export function bindTestOverride({ showToast }: Environment, { output, testPattern }: Stores): void {
   output.subscribe((state) => {
     const { test, stopTest } = testPattern.getState();

@@ -3,11 +3,9 @@ import {
   addLayout,
   deleteLayout,
   duplicateLayout,
-  SAMPLE_LAYOUT,
   updateLayout,
   type Layout,
   type LayoutContent,
-  type Settings,
 } from '@seamlight/core';
 import { createStore } from 'zustand/vanilla';
 import type { SettingsStore } from './settings-store';
@@ -39,12 +37,4 @@ export type LayoutsStore = ReturnType<typeof createLayoutsStore>;
 
 export function selectActiveLayout({ layouts }: LayoutsState): Layout | undefined {
   return layouts.find(({ isActive }) => isActive);
-}
-
-/** Null after the user has deleted the last layout, until they ask for the sample jacket. */
-export function getPreviewLayout(
-  activeLayout: Layout | undefined,
-  isSampleJacketShown: Settings['isSampleJacketShown'],
-): Layout | null {
-  return activeLayout ?? (isSampleJacketShown ? SAMPLE_LAYOUT : null);
 }

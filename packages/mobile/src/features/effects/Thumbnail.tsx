@@ -1,4 +1,4 @@
-import { createThumbnailRenderer, NORMAL_SPEED } from '@seamlight/core';
+import { BYTES_PER_LED, createThumbnailRenderer, NORMAL_SPEED } from '@seamlight/core';
 import { use, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import Animated, {
@@ -14,7 +14,7 @@ import { DARK_COLORS } from '~/theme/tokens';
 import { ThumbnailMask } from './ThumbnailMask';
 
 const FRAME_RATE_HZ = 15;
-/** Late enough that a comet or a wipe is on its way in a still thumbnail. */
+/** The time of a still thumbnail's frame. At 0, comet and wipe layers have drawn nothing yet. */
 const STILL_TIME_MS = 900;
 const MIN_VISIBLE_VALUE = 12;
 const SIZES = {
@@ -32,7 +32,9 @@ function getDotColor([red, green, blue]: Uint8Array): string {
 }
 
 function getDotColors(frame: Uint8Array): string[] {
-  return Array.from({ length: frame.length / 4 }, (_, index) => getDotColor(frame.subarray(index * 4)));
+  return Array.from({ length: frame.length / BYTES_PER_LED }, (_, index) =>
+    getDotColor(frame.subarray(index * BYTES_PER_LED)),
+  );
 }
 
 function Dot({ colors, index }: { colors: SharedValue<string[]>; index: number }) {

@@ -1,8 +1,10 @@
-import type { Layout } from '@seamlight/core';
+import { SAMPLE_LAYOUT, type Layout } from '@seamlight/core';
 import { useLayouts, useSettings } from '~/store/context';
-import { getPreviewLayout, selectActiveLayout } from '~/store/layouts-store';
+import { selectActiveLayout } from '~/store/layouts-store';
 
+/** Null after the user has deleted the last layout, until they ask for the sample jacket. */
 export function usePreviewLayout(): Layout | null {
   const activeLayout = useLayouts(selectActiveLayout);
-  return useSettings(({ isSampleJacketShown }) => getPreviewLayout(activeLayout, isSampleJacketShown));
+  const isSampleJacketShown = useSettings((state) => state.isSampleJacketShown);
+  return activeLayout ?? (isSampleJacketShown ? SAMPLE_LAYOUT : null);
 }

@@ -1,3 +1,4 @@
+import { clampValue } from '@seamlight/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -20,10 +21,11 @@ export function useSceneLayout(fixedJacketHeight?: number) {
 
   const availableHeight = Math.round(windowHeight / 2 - insets.top - SCENE_CHROME_HEIGHT);
   const fullJacketHeight =
-    fixedJacketHeight ?? Math.min(MAX_JACKET_HEIGHT, Math.max(MAX_COMPACT_JACKET_HEIGHT, availableHeight));
-  const compactHeight = Math.min(
+    fixedJacketHeight ?? clampValue(availableHeight, MAX_COMPACT_JACKET_HEIGHT, MAX_JACKET_HEIGHT);
+  const compactHeight = clampValue(
+    fullJacketHeight / 2,
+    MIN_COMPACT_JACKET_HEIGHT,
     MAX_COMPACT_JACKET_HEIGHT,
-    Math.max(MIN_COMPACT_JACKET_HEIGHT, fullJacketHeight / 2),
   );
   const keyboardJacketHeight = windowHeight >= MIN_WINDOW_HEIGHT_FOR_JACKET_WITH_KEYBOARD ? compactHeight : 0;
   const scrollJacketHeight = isScrolled ? compactHeight : fullJacketHeight;
